@@ -1,0 +1,25 @@
+const esModulePackages = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@react-navigation',
+  'expo',
+  '@expo',
+  '@shopify/flash-list',
+  'standard-navigation',
+  'astronomia',
+];
+
+function createProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    roots: ['<rootDir>/test'],
+    testMatch: ['**/*.test.ts?(x)'],
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/test/support/setupJest.ts'],
+    moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+    transformIgnorePatterns: [`node_modules/(?!${esModulePackages.join('|')})`],
+  };
+}
+
+module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 60_000 };

@@ -1,0 +1,7 @@
+declare namespace NodeJS {
+  interface ProcessEnv {
+    CHROMIUM_PATH?: string;
+    E2E_BASE_URL?: string;
+    E2E_PORT?: string;
+  }
+}
