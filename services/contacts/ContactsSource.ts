@@ -1,0 +1,4 @@
+import type { PermissionGuardedService } from '@/services/permission';
+
+// TODO: implement.
+export type ContactsSource = PermissionGuardedService;

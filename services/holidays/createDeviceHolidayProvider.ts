@@ -1,0 +1,6 @@
+import type { HolidayProvider } from './HolidayProvider';
+
+// TODO: implement.
+export function createDeviceHolidayProvider(): HolidayProvider {
+  return {};
+}
