@@ -1,0 +1,19 @@
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+
+import { useTheme } from '@/components/theme/theme';
+
+import type { Tone } from './AppText';
+
+export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
+
+interface IconProps {
+  name: IconName;
+  size?: number;
+  tone?: Tone;
+}
+
+/** A decorative icon. The control around it carries the accessible name. */
+export function Icon({ name, size = 22, tone = 'text' }: IconProps) {
+  const theme = useTheme();
+  return <MaterialCommunityIcons aria-hidden name={name} size={size} color={theme[tone]} />;
+}

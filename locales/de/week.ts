@@ -1,0 +1,4 @@
+import type { week as english } from '../en/week';
+import type { Translation } from '../Translation';
+
+export const week: Translation<typeof english> = {};

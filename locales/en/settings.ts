@@ -1,0 +1,36 @@
+export const settings = {
+  title: 'Settings',
+  subtitle: 'Changes apply at once',
+  generalSection: 'General',
+  appearanceSection: 'Appearance',
+  appSection: 'Weekleaf',
+  firstWeekday: 'First weekday',
+  timeFormat: 'Time format',
+  language: 'Language',
+  palette: 'Palette',
+  colorScheme: 'Mode',
+  about: 'About',
+  aboutSummary: 'Version, privacy, credits',
+  values: {
+    mon: 'Monday',
+    sun: 'Sunday',
+    h24: '24h',
+    h12: '12h',
+    system: 'System',
+    en: 'English',
+    de: 'Deutsch',
+    lavender: 'Lavender',
+    ivory: 'Ivory',
+    sage: 'Sage',
+    light: 'Light',
+    dark: 'Dark',
+  },
+  storageFailures: {
+    title: 'Your settings could not be loaded',
+    readFailed:
+      'Weekleaf uses the standard settings and saves no changes to them until you restart it. Your saved settings are untouched.',
+    unreadable:
+      'They are damaged or come from a newer version. Weekleaf has kept a copy and uses the standard settings.',
+    writeFailed: 'Your settings could not be saved. Check that this device has free storage.',
+  },
+} as const;
