@@ -1,0 +1,6 @@
+import { Screen } from '@/components/ui/Screen';
+
+// TODO: implement.
+export function HolidaysScreen() {
+  return <Screen title="HolidaysScreen">{null}</Screen>;
+}
