@@ -1,10 +1,35 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
+import { useMemo } from 'react';
+
 import type { NoteAnnotation } from '@/domain/dayAnnotations';
-import type { LocalDate } from '@/domain/localDate';
+import { addDays, type LocalDate } from '@/domain/localDate';
+import { sortNotes, type NotesById } from '@/domain/note';
+import { useNotes } from '@/stores/notes';
+import type { NotesState } from '@/stores/notesStorage';
 
 const NO_ANNOTATIONS: NoteAnnotation[] = [];
 
-// TODO: implement.
+function createWeekSelector(weekStart: LocalDate): (state: NotesState) => NoteAnnotation[] {
+  const weekEnd = addDays(weekStart, 6);
+  let lastNotesById: NotesById | undefined;
+  let annotations = NO_ANNOTATIONS;
+  return ({ notesById }) => {
+    if (notesById === lastNotesById) return annotations;
+    lastNotesById = notesById;
+    const weekNotes = Object.values(notesById).filter(
+      ({ date }) => date && date >= weekStart && date <= weekEnd,
+    );
+    annotations = replaceEqualDeep(
+      annotations,
+      sortNotes(weekNotes, 'createdAt').flatMap(({ id, date, title }) =>
+        date ? { id, date, title } : [],
+      ),
+    );
+    return annotations;
+  };
+}
+
 /** The result keeps its identity until its content changes. */
-export function useWeekNotes(_weekStart: LocalDate): readonly NoteAnnotation[] {
-  return NO_ANNOTATIONS;
+export function useWeekNotes(weekStart: LocalDate): readonly NoteAnnotation[] {
+  return useNotes(useMemo(() => createWeekSelector(weekStart), [weekStart]));
 }
