@@ -1,10 +1,14 @@
 import type { PreviewContext } from '@/dev/PreviewContext';
+import { createContactsSource } from '@/services/contacts/createContactsSource';
+import { createFakeContactsModule } from '@/test/fakes/fakeContactsModule';
 
-// TODO: implement with the adapter over the fake module.
-export function createPreviewContacts({ permissions }: PreviewContext) {
-  const contactsSource = {
-    getPermission: () => Promise.resolve(permissions.contacts.getResponse()),
-    requestPermission: () => Promise.resolve(permissions.contacts.requestAccess()),
-  };
-  return { contactsSource, controls: {} };
+export function createPreviewContacts({ scenario, platform, permissions }: PreviewContext) {
+  const { contactsModule, controls } = createFakeContactsModule({
+    platform,
+    contacts: scenario.contacts,
+    permission: permissions.contacts,
+    hasNotesEntitlement: scenario.hasContactNotesEntitlement,
+    latencyMs: scenario.latencyMs,
+  });
+  return { contactsSource: createContactsSource(contactsModule, platform), controls };
 }

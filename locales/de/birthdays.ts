@@ -1,4 +1,35 @@
 import type { birthdays as english } from '../en/birthdays';
 import type { Translation } from '../Translation';
 
-export const birthdays: Translation<typeof english> = {};
+export const birthdays: Translation<typeof english> = {
+  subtitle: 'Aus deinen Kontakten und Notizen',
+  filterLabel: 'Angezeigte Geburtstage',
+  filters: { upcoming: 'Nächste 30 Tage', all: 'Alle' },
+  counts: {
+    upcoming: '{{count}} in den nächsten 30 Tagen',
+    all_one: '{{count}} Geburtstag',
+    all_other: '{{count}} Geburtstage',
+    matches: '{{matchCount}} von {{totalCount}}',
+  },
+  search: 'Namen suchen',
+  turns: 'wird {{age}}',
+  sources: { contact: 'Kontakt', note: 'Notiz' },
+  noName: '(Kein Name)',
+  loading: 'Deine Kontakte werden gelesen …',
+  empty: 'Noch keine Geburtstage',
+  noneUpcoming: 'In den nächsten 30 Tagen hat niemand Geburtstag.',
+  showAll: 'Spätere Geburtstage anzeigen',
+  writeNote: 'Notiz schreiben',
+  hint: {
+    anyNote:
+      'Jemand hat keinen eigenen Kontakt? Schreib Tag, Monat, Jahr und Namen so in eine Weekleaf-Notiz oder in die Notizen eines Kontakts:',
+    appNote:
+      'Um jemanden einzutragen, schreib Tag, Monat, Jahr und Namen so in eine Weekleaf-Notiz:',
+    example: '#24.08.1952#Rosa#',
+  },
+  readFailed: 'Deine Kontakte konnten nicht gelesen werden.',
+  limitedAccess:
+    'Weekleaf sieht nur die Kontakte, die du freigegeben hast. Daher können Geburtstage fehlen.',
+  notesRestricted:
+    'iOS lässt diese Version von Weekleaf die Notizen deiner Kontakte nicht lesen. Die Form #TT.MM.JJJJ#Name# funktioniert auch in den Notizen von Weekleaf.',
+};

@@ -1,8 +1,10 @@
+import * as ExpoContacts from 'expo-contacts/legacy';
+
 import type { PlatformName } from '@/services/platform';
 
 import type { ContactsSource } from './ContactsSource';
+import { createContactsSource } from './createContactsSource';
 
-// TODO: implement.
-export function createDeviceContactsSource(_platform: PlatformName): ContactsSource {
-  throw new Error('createDeviceContactsSource is not implemented');
+export function createDeviceContactsSource(platform: PlatformName): ContactsSource {
+  return createContactsSource(ExpoContacts, platform);
 }
