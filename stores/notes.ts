@@ -25,7 +25,7 @@ export const useNotes = create<NotesState>()(
   }),
 );
 
-interface NotesStatus extends NotesStorageStatus {
+export interface NotesStatus extends NotesStorageStatus {
   /** `failed` means that the stored keys could not be listed. */
   hydration: 'pending' | 'complete' | 'failed';
 }
@@ -35,6 +35,11 @@ export const useNotesStatus = create<NotesStatus>(() => ({
   loadFailures: new Map(),
   hasWriteFailure: false,
 }));
+
+/** The number of notes that a retry may load. */
+export function countFailedReads({ loadFailures }: NotesStatus): number {
+  return [...loadFailures.values()].filter((failure) => failure === 'readFailed').length;
+}
 
 let notesStorage: NotesStorage | undefined;
 let runningHydration: Promise<void> | undefined;

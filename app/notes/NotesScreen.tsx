@@ -1,6 +1,108 @@
-import { Screen } from '@/components/ui/Screen';
+import { useDeferredValue, useEffect, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
-// TODO: implement.
+import { rootNavigation } from '@/app/navigation/routes';
+import { AppButton } from '@/components/common/AppButton';
+import { SearchField } from '@/components/common/SearchField';
+import { ActionBar } from '@/components/ui/ActionBar';
+import { Screen } from '@/components/ui/Screen';
+import { StateView } from '@/components/ui/StateView';
+import { sortNotes } from '@/domain/note';
+import { filterNotes } from '@/domain/noteSearch';
+import { useServices } from '@/services/Services';
+import { hydrateNotes, useNotes, useNotesStatus } from '@/stores/notes';
+
+import { NoteList } from './NoteList';
+import { LoadFailureBanner, WriteFailureBanner } from './NoteStorageBanners';
+
 export function NotesScreen() {
-  return <Screen title="NotesScreen">{null}</Screen>;
+  const { t } = useTranslation();
+  const { storage } = useServices();
+  const hydration = useNotesStatus((status) => status.hydration);
+  const [query, setQuery] = useState('');
+  // Deferred, so that neither a keystroke in the editor nor one in the search waits for the list.
+  const notesById = useDeferredValue(useNotes((state) => state.notesById));
+  const listedQuery = useDeferredValue(query);
+  const isLoading = useDeferredValue(hydration === 'pending');
+  const notes = useMemo(() => sortNotes(Object.values(notesById), 'updatedAt'), [notesById]);
+  const matches = useMemo(() => filterNotes(notes, listedQuery), [notes, listedQuery]);
+  const hasNotes = notes.length > 0;
+
+  // This tab can open before the first week is shown.
+  useEffect(() => {
+    if (hydration === 'pending') void hydrateNotes(storage);
+  }, [hydration, storage]);
+
+  function addNote() {
+    setQuery('');
+    rootNavigation.navigate('NoteEditor', {});
+  }
+
+  function getSubtitle() {
+    if (!hasNotes) return undefined;
+    return matches === notes
+      ? t('notes.noteCount', { count: notes.length })
+      : t('notes.matchCount', { matchCount: matches.length, totalCount: notes.length });
+  }
+
+  function renderContent() {
+    if (isLoading) return <StateView illustration="note" message={t('common.loading')} isLoading />;
+    if (hydration === 'failed') {
+      return (
+        <StateView
+          illustration="warning"
+          message={t('notes.storage.readFailed')}
+          detail={t('notes.storage.readFailedDetail')}
+          action={{ label: t('common.retry'), onPress: () => void hydrateNotes(storage) }}
+        />
+      );
+    }
+    if (!hasNotes) {
+      return (
+        <StateView illustration="note" message={t('notes.empty')} detail={t('notes.emptyDetail')} />
+      );
+    }
+    if (matches.length === 0) {
+      return <StateView illustration="search" message={t('common.noMatches')} />;
+    }
+    return <NoteList notes={matches} query={listedQuery} />;
+  }
+
+  return (
+    <Screen
+      title={t('notes.title')}
+      subtitle={getSubtitle()}
+      testID="notes-screen"
+      footer={
+        <ActionBar>
+          {hasNotes && (
+            <SearchField
+              query={query}
+              onChangeQuery={setQuery}
+              label={t('notes.search')}
+              testID="note-search-input"
+            />
+          )}
+          <AppButton
+            variant="filled"
+            icon="plus"
+            label={t('notes.add')}
+            isIconOnly={hasNotes}
+            isFlexible={!hasNotes}
+            isDisabled={hydration === 'failed'}
+            onPress={addNote}
+            testID="add-note-button"
+            style={styles.addButton}
+          />
+        </ActionBar>
+      }
+    >
+      <WriteFailureBanner />
+      <LoadFailureBanner />
+      {renderContent()}
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({ addButton: { minWidth: 64 } });

@@ -1,0 +1,18 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef } from 'react';
+
+import { RowList } from '@/components/ui/RowList';
+import type { Note } from '@/domain/note';
+
+import { NoteRow } from './NoteRow';
+
+const getNoteId = ({ id }: Note) => id;
+const renderNote = ({ item }: { item: Note }) => <NoteRow note={item} />;
+
+/** Scrolls to the top for a new `query`, and when a new or edited note moves there. */
+export function NoteList({ notes, query }: { notes: readonly Note[]; query: string }) {
+  const listRef = useRef<FlashListRef<Note>>(null);
+  const firstNoteId = notes[0]?.id;
+  useEffect(() => listRef.current?.scrollToOffset({ offset: 0 }), [firstNoteId, query]);
+  return <RowList ref={listRef} data={notes} keyExtractor={getNoteId} renderItem={renderNote} />;
+}
