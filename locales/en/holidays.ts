@@ -1,1 +1,24 @@
-export const holidays = {} as const;
+export const holidays = {
+  title: 'Holidays',
+  settingsTitle: 'Public holidays',
+  showInWeek: 'Show in the week',
+  nationwide: 'nationwide',
+  regional: 'regional',
+  types: {
+    Bank: 'bank holiday',
+    Authorities: 'public offices closed',
+    School: 'schools closed',
+    Optional: 'optional day off',
+    Observance: 'observance',
+  },
+  regionLists: { countries: 'Country', subdivisions: 'Region', all: 'Country or region' },
+  nationwideOnly: 'Nationwide only',
+  chooseCountry: 'Choose a country',
+  countryNeeded: 'Which country’s holidays would you like to see?',
+  regionHint: 'Choose a region to see its holidays too.',
+  attribution: 'Data from Nager.Date.',
+  loading: 'Loading holidays…',
+  unavailable: 'Holidays unavailable offline',
+  unavailableDetail: 'Once a year has loaded, it also works without a connection.',
+  noDataDetail: 'Try another year or another country.',
+} as const;

@@ -1,6 +1,8 @@
+import { getNetworkStateAsync } from 'expo-network';
+
+import { createHolidayProvider } from './createHolidayProvider';
 import type { HolidayProvider } from './HolidayProvider';
 
-// TODO: implement.
 export function createDeviceHolidayProvider(): HolidayProvider {
-  return {};
+  return createHolidayProvider({ fetch: (url, init) => fetch(url, init), getNetworkStateAsync });
 }
