@@ -3,5 +3,6 @@ declare namespace NodeJS {
     CHROMIUM_PATH?: string;
     E2E_BASE_URL?: string;
     E2E_PORT?: string;
+    WEEKLEAF_CONTACT_NOTES?: string;
   }
 }
