@@ -1,10 +1,16 @@
+import { useMemo } from 'react';
+
 import type { MoonPhaseAnnotation } from '@/domain/dayAnnotations';
 import type { LocalDate } from '@/domain/localDate';
+import { computeMoonPhases } from '@/domain/moonPhases';
+import { getWeekEnd } from '@/domain/week';
+import { useSettings } from '@/stores/settings';
 
-const NO_ANNOTATIONS: MoonPhaseAnnotation[] = [];
-
-// TODO: implement.
-/** The result keeps its identity until its content changes. */
-export function useWeekMoonPhases(_weekStart: LocalDate): readonly MoonPhaseAnnotation[] {
-  return NO_ANNOTATIONS;
+/** The result keeps its identity until `weekStart` or a moon setting changes. */
+export function useWeekMoonPhases(weekStart: LocalDate): readonly MoonPhaseAnnotation[] {
+  const method = useSettings(({ moonOn, moonMethod }) => (moonOn ? moonMethod : undefined));
+  return useMemo(() => {
+    if (!method) return [];
+    return computeMoonPhases({ startDate: weekStart, endDate: getWeekEnd(weekStart) }, method);
+  }, [weekStart, method]);
 }

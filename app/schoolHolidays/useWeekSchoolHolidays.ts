@@ -1,10 +1,25 @@
+import { useMemo } from 'react';
+
+import { useFormatters } from '@/components/useFormatters';
 import type { SchoolHolidayAnnotation } from '@/domain/dayAnnotations';
 import type { LocalDate } from '@/domain/localDate';
+import { findSchoolHolidays } from '@/domain/schoolHolidays';
+import { getWeekEnd } from '@/domain/week';
+import { useSettings } from '@/stores/settings';
 
-const NO_ANNOTATIONS: SchoolHolidayAnnotation[] = [];
+import { loadSchoolHolidayTable } from './loadSchoolHolidayTable';
 
-// TODO: implement.
-/** The result keeps its identity until its content changes. */
-export function useWeekSchoolHolidays(_weekStart: LocalDate): readonly SchoolHolidayAnnotation[] {
-  return NO_ANNOTATIONS;
+/** The result keeps its identity until `weekStart`, the language or a school setting changes. */
+export function useWeekSchoolHolidays(weekStart: LocalDate): readonly SchoolHolidayAnnotation[] {
+  const { language } = useFormatters();
+  const regionCode = useSettings(({ schoolOn, schoolRegion }) =>
+    schoolOn ? schoolRegion : undefined,
+  );
+  return useMemo(() => {
+    if (!regionCode) return [];
+    const week = { startDate: weekStart, endDate: getWeekEnd(weekStart) };
+    return findSchoolHolidays(loadSchoolHolidayTable(), regionCode, week).map(
+      ({ startDate, endDate, name }) => ({ startDate, endDate, name: name[language] }),
+    );
+  }, [weekStart, regionCode, language]);
 }

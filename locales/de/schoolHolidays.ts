@@ -1,4 +1,22 @@
 import type { schoolHolidays as english } from '../en/schoolHolidays';
 import type { Translation } from '../Translation';
 
-export const schoolHolidays: Translation<typeof english> = {};
+export const schoolHolidays: Translation<typeof english> = {
+  title: 'Schulferien',
+  showInWeek: 'In der Woche zeigen',
+  region: 'Bundesland oder Region',
+  chooseRegion: 'Region wählen',
+  regionNeeded: 'Wo liegt die Schule?',
+  regionNeededDetail:
+    'Wähle ein Bundesland oder eine Region, um die Schulferien hier und in deiner Woche zu sehen, auch offline.',
+  coverage: 'Die Termine für {{region}} reichen von {{firstYear}} bis zum {{lastDate}}.',
+  partialYear: 'Dieses Jahr ist nur teilweise erfasst. Einige Ferien fehlen.',
+  qualifier: 'Gilt für: {{qualifier}}',
+  localDays:
+    'Freie Tage, die eine Schule oder Gemeinde selbst festlegt, etwa die meisten Schweizer Sportferien, sind nicht enthalten. Frag bei der Schule nach, bevor du eine Reise buchst.',
+  statuses: { provisional: 'vorläufig', recommended: 'empfohlen' },
+  statusDescriptions: {
+    provisional: 'Dieser Termin ist vorläufig.',
+    recommended: 'Dieser Termin ist eine Empfehlung. Die Schule kann davon abweichen.',
+  },
+};
