@@ -51,7 +51,9 @@ export function createNotesStorage(
     // Removals run first, because they free space for the writes.
     for (const noteId of [...deletedIds, ...Object.keys(notesById)]) {
       const note = notesById[noteId];
-      if (note ? note === storedNotes.get(noteId) : !deletedIds.has(noteId)) continue;
+      if (note) deletedIds.delete(noteId);
+      const isChanged = note ? note !== storedNotes.get(noteId) : deletedIds.has(noteId);
+      if (!isChanged) continue;
       if (!isWritable || !(await writeChange(noteId, note))) hasWriteFailure = true;
     }
     onStatusChange({ hasWriteFailure });

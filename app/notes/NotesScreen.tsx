@@ -11,7 +11,7 @@ import { StateView } from '@/components/ui/StateView';
 import { sortNotes } from '@/domain/note';
 import { filterNotes } from '@/domain/noteSearch';
 import { useServices } from '@/services/Services';
-import { hydrateNotes, useNotes, useNotesStatus } from '@/stores/notes';
+import { countFailedReads, hydrateNotes, useNotes, useNotesStatus } from '@/stores/notes';
 
 import { NoteList } from './NoteList';
 import { LoadFailureBanner, WriteFailureBanner } from './NoteStorageBanners';
@@ -20,6 +20,7 @@ export function NotesScreen() {
   const { t } = useTranslation();
   const { storage } = useServices();
   const hydration = useNotesStatus((status) => status.hydration);
+  const failedReadCount = useNotesStatus(countFailedReads);
   const [query, setQuery] = useState('');
   // Deferred, so that neither a keystroke in the editor nor one in the search waits for the list.
   const notesById = useDeferredValue(useNotes((state) => state.notesById));
@@ -28,6 +29,7 @@ export function NotesScreen() {
   const notes = useMemo(() => sortNotes(Object.values(notesById), 'updatedAt'), [notesById]);
   const matches = useMemo(() => filterNotes(notes, listedQuery), [notes, listedQuery]);
   const hasNotes = notes.length > 0;
+  const hasLoadFailed = hydration === 'failed' || (!hasNotes && failedReadCount > 0);
 
   // This tab can open before the first week is shown.
   useEffect(() => {
@@ -48,7 +50,7 @@ export function NotesScreen() {
 
   function renderContent() {
     if (isLoading) return <StateView illustration="note" message={t('common.loading')} isLoading />;
-    if (hydration === 'failed') {
+    if (hasLoadFailed) {
       return (
         <StateView
           illustration="warning"
@@ -99,7 +101,7 @@ export function NotesScreen() {
       }
     >
       <WriteFailureBanner />
-      <LoadFailureBanner />
+      {!hasLoadFailed && <LoadFailureBanner />}
       {renderContent()}
     </Screen>
   );
