@@ -40,3 +40,8 @@ export function getWeekNumber(weekStart: LocalDate): number {
 export function getDayOfYear(date: LocalDate): number {
   return toMoment(date).dayOfYear();
 }
+
+/** The fourth day. It lies in the week's main month, and in the same numbered week for either first weekday. */
+export function getMidweekDate(weekStart: LocalDate): LocalDate {
+  return addDays(weekStart, 3);
+}

@@ -1,8 +1,10 @@
 import { create } from 'zustand';
 
-/** Reads that the first week does not need, such as contacts and notes, wait for `isFirstWeekShown`. */
+/** Work that the first week does not need, such as reading contacts, waits for `isFirstWeekShown`. */
 export const useStartup = create(() => ({ isFirstWeekShown: false }));
 
+/** Sets `isFirstWeekShown` once the pending frame has been drawn. */
 export function markFirstWeekShown(): void {
-  if (!useStartup.getState().isFirstWeekShown) useStartup.setState({ isFirstWeekShown: true });
+  if (useStartup.getState().isFirstWeekShown) return;
+  requestAnimationFrame(() => setTimeout(() => useStartup.setState({ isFirstWeekShown: true })));
 }

@@ -6,6 +6,7 @@ import { useContactsSync } from '@/app/birthdays/useContactsSync';
 import { useCalendarSync } from '@/app/calendars/useCalendarSync';
 import { useDraftRecovery } from '@/app/events/useDraftRecovery';
 import { useNotesLifecycle } from '@/app/notes/useNotesLifecycle';
+import { useDisplayedWeekSync } from '@/app/week/data/displayedWeekStart';
 import { startClock } from '@/stores/clock';
 import { showDialog } from '@/stores/dialog';
 import { useSettingsFailure } from '@/stores/settings';
@@ -44,6 +45,7 @@ function useSettingsFailureNotice(): void {
 
 /** Runs the effects that last as long as the app. It renders nothing, so they re-render no screen. */
 export function AppLifecycle() {
+  useDisplayedWeekSync();
   useForegroundRefresh();
   useSettingsFailureNotice();
   useTimeZoneReload();

@@ -1,4 +1,5 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import type { StyleProp, TextStyle } from 'react-native';
 
 import { useTheme } from '@/components/theme/theme';
 
@@ -10,10 +11,14 @@ interface IconProps {
   name: IconName;
   size?: number;
   tone?: Tone;
+  style?: StyleProp<TextStyle>;
+  testID?: string;
 }
 
 /** A decorative icon. The control around it carries the accessible name. */
-export function Icon({ name, size = 22, tone = 'text' }: IconProps) {
+export function Icon({ name, size = 22, tone = 'text', ...props }: IconProps) {
   const theme = useTheme();
-  return <MaterialCommunityIcons aria-hidden name={name} size={size} color={theme[tone]} />;
+  return (
+    <MaterialCommunityIcons aria-hidden name={name} size={size} color={theme[tone]} {...props} />
+  );
 }

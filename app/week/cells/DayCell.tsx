@@ -1,0 +1,125 @@
+import { memo } from 'react';
+import { Pressable, View } from 'react-native';
+
+import { getBirthdayText } from '@/app/week/entryTexts';
+import { useWeekView } from '@/app/week/WeekViewContext';
+import { createStylesHook } from '@/components/theme/theme';
+import { SPACING } from '@/constants/layout';
+import { layOutDayCell, type DayCellRow } from '@/domain/dayCellRows';
+
+import { getCellFrameStyle, useCellStyles } from './cellStyles';
+import { DayHeader, type DayHeaderProps } from './DayHeader';
+import { EventRow } from './EventRow';
+import { LabelRow } from './LabelRow';
+
+interface DayCellProps extends DayHeaderProps {
+  cellIndex: number;
+  highlightedEventKey?: string;
+}
+
+export const DayCell = memo(function DayCell({
+  cellIndex,
+  highlightedEventKey,
+  ...headerProps
+}: DayCellProps) {
+  const { layout, actions, t } = useWeekView();
+  const cellStyles = useCellStyles();
+  const styles = useStyles();
+  const { day, isToday } = headerProps;
+
+  function renderRow(row: DayCellRow) {
+    const labelProps = { canWrap: row.canWrap, onPress: () => actions.openDaySheet(day.date) };
+    switch (row.kind) {
+      case 'event':
+        return (
+          <EventRow
+            key={row.key}
+            event={row.event}
+            date={day.date}
+            canWrap={row.canWrap}
+            isHighlighted={row.key === highlightedEventKey}
+          />
+        );
+      case 'holiday':
+        return (
+          <LabelRow
+            key={row.key}
+            text={row.title}
+            icon="flag-variant-outline"
+            iconLabel={t('week.holiday')}
+            testID="holiday-label"
+            {...labelProps}
+          />
+        );
+      case 'birthday':
+        return (
+          <LabelRow
+            key={row.key}
+            text={getBirthdayText(row.title, row.age, t)}
+            icon="cake-variant-outline"
+            iconLabel={t('week.birthday')}
+            testID="birthday-label"
+            {...labelProps}
+          />
+        );
+      case 'overflow':
+        return (
+          <LabelRow
+            key={row.key}
+            text={t('week.more', { count: row.hiddenCount })}
+            testID="overflow-button"
+            {...labelProps}
+          />
+        );
+    }
+  }
+
+  return (
+    // Assistive technology adds an event through the day sheet instead.
+    <Pressable
+      accessible={false}
+      tabIndex={-1}
+      testID={`day-cell-${day.date}`}
+      onPress={() => actions.createEvent(day.date)}
+      style={({ pressed }) => [
+        getCellFrameStyle(cellStyles, layout, cellIndex),
+        isToday && styles.today,
+        pressed && cellStyles.pressed,
+      ]}
+    >
+      {Array.from({ length: layout.rowCount - 1 }, (_, rowIndex) => (
+        <View
+          key={rowIndex}
+          style={[
+            styles.rule,
+            {
+              top: layout.headerHeight + (rowIndex + 1) * layout.rowHeight - 1,
+              marginHorizontal: layout.cellPadding,
+            },
+          ]}
+        />
+      ))}
+      <DayHeader {...headerProps} />
+      <View style={styles.columns}>
+        {layOutDayCell(day, layout, highlightedEventKey).map((rows, columnIndex) => (
+          <View key={columnIndex} style={styles.column}>
+            {rows.map(renderRow)}
+          </View>
+        ))}
+      </View>
+    </Pressable>
+  );
+});
+
+const useStyles = createStylesHook((theme) => ({
+  today: { backgroundColor: theme.tint },
+  rule: {
+    position: 'absolute',
+    left: SPACING.tiny,
+    right: SPACING.tiny,
+    height: 1,
+    backgroundColor: theme.tint,
+  },
+  columns: { flexDirection: 'row', gap: SPACING.medium },
+  column: { flex: 1 },
+}));

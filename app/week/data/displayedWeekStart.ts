@@ -1,0 +1,86 @@
+import { useEffect, useMemo } from 'react';
+
+import type { LocalDate } from '@/domain/localDate';
+import { addWeeks, getMidweekDate, getWeekStart } from '@/domain/week';
+import { useClock, useToday } from '@/stores/clock';
+import { showDate, useDisplayedWeek } from '@/stores/displayedWeek';
+import { updateSettings, useSettings } from '@/stores/settings';
+
+/** Keeps the storage write out of the first frames of a flip. */
+const SAVE_DELAY_MS = 100;
+
+function getConfiguredWeekStart(date: LocalDate): LocalDate {
+  return getWeekStart(date, useSettings.getState().firstWeekday);
+}
+
+export function getDisplayedWeekStart(): LocalDate {
+  return getConfiguredWeekStart(useDisplayedWeek.getState().anchorDate);
+}
+
+/** Today if it is displayed, or else the date through which the displayed week was reached. */
+export function getDefaultDate(): LocalDate {
+  const { today } = useClock.getState();
+  return getDisplayedWeekStart() === getConfiguredWeekStart(today)
+    ? today
+    : useDisplayedWeek.getState().anchorDate;
+}
+
+export function useWeekStart(date: LocalDate): LocalDate {
+  const firstWeekday = useSettings((settings) => settings.firstWeekday);
+  return useMemo(() => getWeekStart(date, firstWeekday), [date, firstWeekday]);
+}
+
+export function useDisplayedWeekStart(): LocalDate {
+  return useWeekStart(useDisplayedWeek(({ anchorDate }) => anchorDate));
+}
+
+export function useCurrentWeekStart(): LocalDate {
+  return useWeekStart(useToday());
+}
+
+export function showCurrentWeek(): void {
+  showDate(useClock.getState().today);
+}
+
+export function moveDisplayedWeek(weekCount: number): void {
+  showDate(addWeeks(useDisplayedWeek.getState().anchorDate, weekCount));
+}
+
+/** Displays `lastWeekStart` if it was saved today, or else the current week. */
+export function restoreDisplayedWeek(): void {
+  const { lastWeekStart, lastWeekSavedOn } = useSettings.getState();
+  const { today } = useClock.getState();
+  const isOtherWeek =
+    lastWeekStart && lastWeekSavedOn === today && lastWeekStart !== getConfiguredWeekStart(today);
+  showDate(isOtherWeek ? getMidweekDate(lastWeekStart) : today);
+}
+
+/** Saves the displayed week, and follows today past midnight while the current week is displayed. */
+export function useDisplayedWeekSync(): void {
+  useEffect(() => {
+    let saveTimer: ReturnType<typeof setTimeout>;
+    return useDisplayedWeek.subscribe(() => {
+      clearTimeout(saveTimer);
+      saveTimer = setTimeout(
+        () =>
+          updateSettings({
+            lastWeekStart: getDisplayedWeekStart(),
+            lastWeekSavedOn: useClock.getState().today,
+          }),
+        SAVE_DELAY_MS,
+      );
+    });
+  }, []);
+
+  useEffect(
+    () =>
+      useClock.subscribe(({ today }, { today: previousDay }) => {
+        if (
+          today !== previousDay &&
+          getDisplayedWeekStart() === getConfiguredWeekStart(previousDay)
+        )
+          showDate(today);
+      }),
+    [],
+  );
+}

@@ -1,0 +1,59 @@
+import { SPACING } from '@/constants/layout';
+
+export interface Size {
+  width: number;
+  height: number;
+}
+
+export interface WeekLayout {
+  /** Side-by-side pages with four rows each, or else stacked pages with a 2 × 2 grid each. */
+  isLandscape: boolean;
+  bookSize: Size;
+  cellSize: Size;
+  cellPadding: number;
+  fontScale: number;
+  headerHeight: number;
+  rowHeight: number;
+  rowCount: number;
+  columnCount: number;
+}
+
+export const PAGE_BORDER_WIDTH = 1;
+const MIN_ROW_HEIGHT = 24;
+/** Sizes at font scale 1. */
+const HEADER_TEXT_HEIGHT = 20;
+const ROW_TEXT_HEIGHT = 20;
+const MIN_CELL_WIDTH = 130;
+const HEADER_PADDING = 8;
+
+/** Caps `systemFontScale` so that a cell holds its label, one event and "+N more". */
+export function getWeekLayout(
+  bookSize: Size,
+  isLandscape: boolean,
+  systemFontScale: number,
+): WeekLayout {
+  const cellSize = {
+    width: (bookSize.width - 2 * PAGE_BORDER_WIDTH) / 2,
+    height: (bookSize.height - 2 * PAGE_BORDER_WIDTH) / 4,
+  };
+  const maxFontScale = Math.min(
+    (cellSize.height - HEADER_PADDING) / (HEADER_TEXT_HEIGHT + 2 * MIN_ROW_HEIGHT),
+    cellSize.width / MIN_CELL_WIDTH,
+  );
+  const fontScale = Math.min(systemFontScale, Math.max(1, maxFontScale));
+  const headerHeight = Math.floor(HEADER_TEXT_HEIGHT * fontScale) + HEADER_PADDING;
+  const minRowHeight = Math.max(MIN_ROW_HEIGHT, Math.floor(ROW_TEXT_HEIGHT * fontScale));
+  const rowAreaHeight = cellSize.height - headerHeight;
+  const rowCount = Math.max(1, Math.floor(rowAreaHeight / minRowHeight));
+  return {
+    isLandscape,
+    bookSize,
+    cellSize,
+    cellPadding: isLandscape ? 16 : SPACING.tiny,
+    fontScale,
+    headerHeight,
+    rowHeight: Math.max(minRowHeight, Math.floor(rowAreaHeight / rowCount)),
+    rowCount,
+    columnCount: isLandscape ? 2 : 1,
+  };
+}
