@@ -10,13 +10,15 @@ import { PAGE_BORDER_WIDTH } from '@/app/week/weekLayout';
 import { useWeekView } from '@/app/week/WeekViewContext';
 import { createStylesHook } from '@/components/theme/theme';
 
+import { getPageRotation, type PageSide } from './flipGeometry';
+
 export const PAGE_RADIUS = 9;
 const MAX_SHADE_OPACITY = 0.45;
 /** The viewer's distance, in multiples of the book's extent across the spine. */
 const PERSPECTIVE_FACTOR = 3;
 
 interface PageProps {
-  side: 'first' | 'second';
+  side: PageSide;
   /** The result of `getWeekOffset` for the page's week. */
   weekOffset: DerivedValue<number>;
   /** Drawn above the page and not clipped to it. */
@@ -37,8 +39,7 @@ export function Page({ side, weekOffset, bookmark, children }: PageProps) {
 
   const pageStyle = useAnimatedStyle(() => {
     const offset = weekOffset.get();
-    // Only the page that faces the other week turns.
-    const rotation = side === 'first' ? Math.max(0, offset) : Math.min(0, offset);
+    const rotation = getPageRotation(side, offset);
     if (isMotionReduced) return { opacity: 1 - Math.abs(rotation) };
     return {
       opacity: Math.abs(rotation) < 0.5 && Math.abs(offset) < 1 ? 1 : 0,
@@ -48,9 +49,12 @@ export function Page({ side, weekOffset, bookmark, children }: PageProps) {
       ],
     };
   });
-  const shadeStyle = useAnimatedStyle(() => ({
-    opacity: Math.abs(weekOffset.get()) * MAX_SHADE_OPACITY,
-  }));
+  const shadeStyle = useAnimatedStyle(() => {
+    // A turning page darkens as it rises; a lying page, as the turning one comes down over it.
+    const distance = Math.abs(weekOffset.get());
+    const isTurning = getPageRotation(side, weekOffset.get()) !== 0;
+    return { opacity: isMotionReduced ? 0 : MAX_SHADE_OPACITY * distance ** (isTurning ? 1.5 : 3) };
+  });
 
   return (
     <Animated.View testID="page" style={[styles.page, { transformOrigin: spineEdge }, pageStyle]}>
@@ -96,7 +100,7 @@ const useStyles = createStylesHook((theme) => ({
   },
   shade: {
     ...StyleSheet.absoluteFill,
-    backgroundColor: 'black',
+    backgroundColor: theme.isDark ? 'black' : theme.text,
     pointerEvents: 'none',
     backfaceVisibility: 'hidden',
   },

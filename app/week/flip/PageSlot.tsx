@@ -4,13 +4,15 @@ import { StyleSheet, View } from 'react-native';
 import { useWeekView } from '@/app/week/WeekViewContext';
 import { getInertProps } from '@/components/inertProps';
 
+import type { PageSide } from './flipGeometry';
+
 /** Keeps `zIndex` positive for the week index of every four-digit year. */
 const BASE_Z_INDEX = 500_000;
 
 export const IsWeekDisplayedContext = createContext(true);
 
 interface PageSlotProps {
-  side: 'first' | 'second';
+  side: PageSide;
   weekIndex: number;
   children: ReactNode;
 }

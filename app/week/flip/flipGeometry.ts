@@ -1,6 +1,8 @@
 import { DAY_MS, getUtcMidnightMs, type LocalDate } from '@/domain/localDate';
 import { DAYS_PER_WEEK } from '@/domain/week';
 
+export type PageSide = 'first' | 'second';
+
 /** A flip between two week indices. They are equal before the first flip. */
 export interface FlipTransition {
   originIndex: number;
@@ -25,6 +27,12 @@ export function getWeekOffset(
   'worklet';
   if (weekIndex === targetIndex) return Math.sign(targetIndex - originIndex) * (1 - progress);
   return Math.sign(weekIndex - targetIndex) * (weekIndex === originIndex ? progress : 1);
+}
+
+/** In half turns. Only the page that faces the other week of the flip turns. */
+export function getPageRotation(side: PageSide, weekOffset: number): number {
+  'worklet';
+  return side === 'first' ? Math.max(0, weekOffset) : Math.min(0, weekOffset);
 }
 
 /** `translation` and `velocity` (per second) are shares of the book's extent along the drag axis. */
