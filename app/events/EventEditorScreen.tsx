@@ -1,6 +1,87 @@
-import { Screen } from '@/components/ui/Screen';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
-// TODO: implement.
-export function EventEditorScreen() {
-  return <Screen title="EventEditorScreen">{null}</Screen>;
+import { CalendarAccessPlaceholder } from '@/app/calendars/CalendarAccessPlaceholder';
+import { useCalendars } from '@/app/calendars/calendarQueries';
+import type { StackScreenProps } from '@/app/navigation/routes';
+import { usePermission } from '@/app/permissions/usePermission';
+import { ActionBar } from '@/components/ui/ActionBar';
+import { Screen } from '@/components/ui/Screen';
+import { StateView } from '@/components/ui/StateView';
+import { useFormatters } from '@/components/useFormatters';
+import { getTimingDates } from '@/domain/calendarEvent';
+import { hasEdits, validateDraft } from '@/domain/eventDraft';
+
+import { EditorButtons } from './EditorButtons';
+import { EditorNotices } from './EditorNotices';
+import { EventForm } from './EventForm';
+import { LocalCalendarOffer } from './LocalCalendarOffer';
+import { ReadOnlyEvent } from './ReadOnlyEvent';
+import { useEventEditor } from './useEventEditor';
+
+export function EventEditorScreen(props: StackScreenProps<'EventEditor'>) {
+  const { navigation, route } = props;
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const isGranted = usePermission('calendar').status === 'granted';
+  const { data: loadedCalendars, isError, refetch } = useCalendars();
+  const calendars = loadedCalendars ?? [];
+  const editor = useEventEditor(props, calendars);
+  const { draft, edits, isNew } = editor;
+  const [refusedSaveCount, setRefusedSaveCount] = useState(0);
+
+  const calendar = calendars.find(({ id }) => id === draft.calendarId);
+  // Edits stay on screen if the calendar becomes read-only while the editor is open.
+  const isReadOnly = !isNew && calendar?.allowsModifications === false && !hasEdits(edits);
+  const needsCalendar = isNew && !calendars.some(({ allowsModifications }) => allowsModifications);
+  const showsEvent = isGranted && !!loadedCalendars && !needsCalendar;
+
+  function saveValidDraft() {
+    const needsWrite = isNew || hasEdits(edits);
+    if (needsWrite && validateDraft(draft).length > 0) setRefusedSaveCount(refusedSaveCount + 1);
+    else editor.saveDraft();
+  }
+
+  function renderPlaceholder() {
+    if (!isGranted) return <CalendarAccessPlaceholder />;
+    if (loadedCalendars) return <LocalCalendarOffer />;
+    if (!isError) return <StateView illustration="diary" message={t('common.loading')} isLoading />;
+    return (
+      <StateView
+        illustration="warning"
+        message={t('calendars.readFailed')}
+        action={{ label: t('common.retry'), onPress: () => void refetch() }}
+      />
+    );
+  }
+
+  function renderEvent() {
+    const notices = <EditorNotices editor={editor} isRecovered={route.params.isRecovered} />;
+    if (isReadOnly) return <ReadOnlyEvent editor={editor} calendar={calendar} notices={notices} />;
+    return (
+      <EventForm
+        editor={editor}
+        calendars={calendars}
+        notices={notices}
+        refusedSaveCount={refusedSaveCount}
+      />
+    );
+  }
+
+  return (
+    <Screen
+      title={t(`events.headings.${isReadOnly ? 'readOnly' : route.params.mode}`)}
+      subtitle={formatDate(getTimingDates(draft.timing).startDate, 'long')}
+      testID="event-editor"
+      footer={
+        <ActionBar onBack={() => navigation.goBack()}>
+          {showsEvent && (
+            <EditorButtons editor={editor} isReadOnly={isReadOnly} onSave={saveValidDraft} />
+          )}
+        </ActionBar>
+      }
+    >
+      {showsEvent ? renderEvent() : renderPlaceholder()}
+    </Screen>
+  );
 }

@@ -1,18 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  createLocalDate,
-  getMinuteOfDay,
-  toInstantMs,
-  toLocalDate,
-  type LocalDate,
-} from '@/domain/localDate';
+import { getMinuteOfDay, toInstantMs, toLocalDate, type LocalDate } from '@/domain/localDate';
+import { toReferenceInstantMs } from '@/domain/wallClock';
 import { useServices } from '@/services/Services';
 
 const NOON_MINUTE = 12 * 60;
-/** A date without a daylight saving transition, so that every wall-clock time exists on it. */
-const TIME_REFERENCE_DATE = createLocalDate(2026, 1, 14);
 
 interface PickerDialogProps<Value> {
   title: string;
@@ -45,7 +38,7 @@ export function TimePickerDialog({ initialValue, onConfirm, ...props }: PickerDi
     <InstantPickerDialog
       {...props}
       mode="time"
-      initialValue={toInstantMs(TIME_REFERENCE_DATE, initialValue)}
+      initialValue={toReferenceInstantMs(initialValue)}
       onConfirm={(instantMs) => onConfirm(getMinuteOfDay(instantMs))}
     />
   );
