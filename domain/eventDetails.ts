@@ -1,4 +1,4 @@
-import type { CalendarEvent, EventFields } from './calendarEvent';
+import { getTimingDates, type CalendarEvent, type EventFields } from './calendarEvent';
 import type { LocalDate } from './localDate';
 
 /** The part of a series that a write changes. A single event has only the scope `single`. */
@@ -31,6 +31,8 @@ export interface EventDetails {
   hasAttendees: boolean;
   /** Only the parts of the rule that the platform reports reliably. For display only. */
   recurrence?: Recurrence;
+  /** The rule names its days, so later occurrences would not follow a change of the start date. */
+  hasFixedDays?: boolean;
   /** Safe scopes for a change of title, location or notes, narrowest first. May be empty. */
   textEditScopes: SeriesScope[];
   /** Safe scopes for a change that includes `timing` or `alarmOffsets`. May be empty. */
@@ -50,3 +52,14 @@ export interface NewEvent extends EventFields {
 
 /** Holds only the fields that changed. */
 export type EventChanges = Partial<EventFields & { alarmOffsets: number[] }>;
+
+/** The scopes in which the platform applies `changes` safely, narrowest first. May be empty. */
+export function getSafeEditScopes(details: EventDetails, changes: EventChanges): SeriesScope[] {
+  const { timing, alarmOffsets } = changes;
+  if (!timing && !alarmOffsets) return details.textEditScopes;
+  const changesStartDate =
+    timing && getTimingDates(timing).startDate !== getTimingDates(details.event.timing).startDate;
+  return changesStartDate && details.hasFixedDays
+    ? details.scheduleEditScopes.filter((scope) => scope === 'single')
+    : details.scheduleEditScopes;
+}

@@ -1,0 +1,16 @@
+import type { NewEvent } from '@/domain/eventDetails';
+
+import type { AdapterContext, NativeEventHandle } from './CalendarModule';
+import { buildCreateInput } from './eventInput';
+import { assertWritable, findCalendar } from './nativeCalendars';
+import { assertSafeCreate } from './writeGuards';
+
+export async function createNativeEvent(
+  context: AdapterContext,
+  newEvent: NewEvent,
+): Promise<NativeEventHandle> {
+  assertSafeCreate(newEvent, context.platform);
+  const calendar = await findCalendar(context, newEvent.calendarId);
+  assertWritable(calendar, newEvent.calendarId);
+  return calendar.createEvent(buildCreateInput(newEvent, calendar, context.platform));
+}
