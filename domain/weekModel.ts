@@ -1,4 +1,5 @@
 import type { CalendarEvent, EventTiming } from './calendarEvent';
+import { compareStrings } from './compareStrings';
 import type {
   BirthdayAnnotation,
   HolidayAnnotation,
@@ -28,10 +29,6 @@ export interface DayModel extends Omit<WeekSources, 'moonPhases'> {
   moonPhase?: MoonPhase;
 }
 
-function compareStrings(first: string, second: string): number {
-  return Number(first > second) - Number(first < second);
-}
-
 function compareTimings(first: EventTiming, second: EventTiming): number {
   if (first.kind === 'allDay') {
     return second.kind === 'allDay' ? compareStrings(first.startDate, second.startDate) : -1;
@@ -41,7 +38,7 @@ function compareTimings(first: EventTiming, second: EventTiming): number {
     : first.startMs - second.startMs || first.endMs - second.endMs;
 }
 
-function compareEvents(first: CalendarEvent, second: CalendarEvent): number {
+export function compareEvents(first: CalendarEvent, second: CalendarEvent): number {
   return (
     compareTimings(first.timing, second.timing) ||
     compareStrings(first.title, second.title) ||
