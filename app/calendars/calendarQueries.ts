@@ -1,4 +1,4 @@
-import { queryOptions, useQuery, useQueryClient } from '@tanstack/react-query';
+import { queryOptions, useQuery, useQueryClient, type Query } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import { shallow } from 'zustand/shallow';
 
@@ -11,6 +11,13 @@ import { updateSettings, useSettings } from '@/stores/settings';
 
 /** The prefix of every query that reads the device's calendars, including the permission. */
 export const CALENDAR_QUERY_KEY = ['device', 'calendar'] as const;
+
+/** The `meta` of a calendar query that is too costly to repeat on the minute tick. */
+export const UNPOLLED_QUERY_META = { isPolled: false };
+
+export function isPolledQuery(query: Query): boolean {
+  return query.meta?.isPolled !== false;
+}
 
 function saveReconciledSelection(calendars: DeviceCalendar[]): void {
   const { selectedCalendarIds, knownCalendarIds } = useSettings.getState();
@@ -53,11 +60,11 @@ export function selectCalendar(calendarId: string): void {
  * Returns a function that rereads the permission, the calendars and the displayed events, and never
  * rejects. Call it after every write, whether it succeeded or failed.
  */
-export function useReloadCalendarData(): () => Promise<void> {
+export function useReloadCalendarData(predicate?: (query: Query) => boolean): () => Promise<void> {
   const queryClient = useQueryClient();
   return useCallback(async () => {
     // Invalidation alone would keep the result of a first read that started before the change.
-    await queryClient.cancelQueries({ queryKey: CALENDAR_QUERY_KEY });
-    await queryClient.invalidateQueries({ queryKey: CALENDAR_QUERY_KEY });
-  }, [queryClient]);
+    await queryClient.cancelQueries({ queryKey: CALENDAR_QUERY_KEY, predicate });
+    await queryClient.invalidateQueries({ queryKey: CALENDAR_QUERY_KEY, predicate });
+  }, [queryClient, predicate]);
 }
