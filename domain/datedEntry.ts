@@ -1,4 +1,6 @@
+import type { EventFields } from './calendarEvent';
 import { getDateParts, type DateRange, type LocalDate } from './localDate';
+import { normalizeSearchText } from './searchText';
 
 /** A name in each of the app's languages. */
 export type LocalizedNames = Readonly<Record<'en' | 'de', string>>;
@@ -22,6 +24,17 @@ export interface ExportDescriptor {
   licenseNotice?: string;
 }
 
+export interface EntryExport {
+  entries: readonly DatedEntry[];
+  descriptor: ExportDescriptor;
+  /** The language of the event titles. */
+  language: keyof LocalizedNames;
+}
+
+export function getEventNotes(entry: DatedEntry, descriptor: ExportDescriptor): string {
+  return [entry.description, descriptor.licenseNotice].filter(Boolean).join('\n\n');
+}
+
 /**
  * The index of the first entry that has not ended, or -1 if there is none or `year` is not the
  * year of `today`. `entries` are sorted by `startDate`.
@@ -33,4 +46,14 @@ export function findNextEntryIndex(
 ): number {
   if (year !== getDateParts(today).year) return -1;
   return entries.findIndex(({ endDate }) => endDate >= today);
+}
+
+/** Whether `event` is all-day, spans every day of `entry` and has its name in any language. */
+export function isDuplicateOfEntry({ title, timing }: EventFields, entry: DatedEntry): boolean {
+  if (timing.kind !== 'allDay') return false;
+  if (timing.startDate > entry.startDate || timing.endDate < entry.endDate) return false;
+  const normalizedTitle = normalizeSearchText(title.trim());
+  return Object.values(entry.names).some(
+    (name) => normalizeSearchText(name.trim()) === normalizedTitle,
+  );
 }

@@ -1,8 +1,10 @@
+import { composeAsync, isAvailableAsync } from 'expo-mail-composer';
+
 import type { FileExchange } from '@/services/files/FileExchange';
 
+import { createMailer } from './createMailer';
 import type { Mailer } from './Mailer';
 
-// TODO: implement.
-export function createDeviceMailer(_fileExchange: FileExchange): Mailer {
-  return {};
+export function createDeviceMailer(fileExchange: FileExchange): Mailer {
+  return createMailer({ composeAsync, isAvailableAsync }, fileExchange);
 }
