@@ -5,16 +5,18 @@ import { openWeek } from '@/app/navigation/routes';
 import { DateRow } from '@/components/common/DateRow';
 import { useFormatters } from '@/components/useFormatters';
 import type { DatedEntry } from '@/domain/datedEntry';
-import { countDaysBetween } from '@/domain/localDate';
+import { countDaysBetween, getDateParts, type LocalDate } from '@/domain/localDate';
 import { useToday } from '@/stores/clock';
 
 interface DatedEntryRowProps {
   entry: DatedEntry;
+  /** The year of the list. A date outside it is shown with its year. */
+  year: number;
   isNext: boolean;
   glyph?: ReactNode;
 }
 
-export function DatedEntryRow({ entry, isNext, glyph }: DatedEntryRowProps) {
+export function DatedEntryRow({ entry, year, isNext, glyph }: DatedEntryRowProps) {
   const { t } = useTranslation();
   const { language, getDateFields, formatDate, formatCountdown } = useFormatters();
   const today = useToday();
@@ -22,12 +24,16 @@ export function DatedEntryRow({ entry, isNext, glyph }: DatedEntryRowProps) {
   const isPeriod = endDate > startDate;
   const isRunning = startDate <= today && today <= endDate;
 
-  const dateText = isPeriod
-    ? t('datedEntries.period', {
-        start: formatDate(startDate, 'short'),
-        end: formatDate(endDate, 'short'),
-      })
-    : getDateFields(startDate).weekday;
+  function formatShortDate(date: LocalDate): string {
+    const dateYear = getDateParts(date).year;
+    return formatDate(date, 'short') + (dateYear === year ? '' : ` ${dateYear}`);
+  }
+
+  function getDateText(): string {
+    if (isPeriod) return `${formatShortDate(startDate)} – ${formatShortDate(endDate)}`;
+    const fields = getDateFields(startDate);
+    return fields.year === year ? fields.weekday : formatShortDate(startDate);
+  }
 
   function getStatus(): string | undefined {
     if (isRunning && isPeriod) return t('datedEntries.now');
@@ -38,7 +44,7 @@ export function DatedEntryRow({ entry, isNext, glyph }: DatedEntryRowProps) {
     <DateRow
       date={startDate}
       title={names[language]}
-      subtitle={detail ? `${dateText} · ${detail}` : dateText}
+      subtitle={[getDateText(), detail].filter(Boolean).join(' · ')}
       status={getStatus()}
       isStatusHighlighted={isNext || isRunning}
       glyph={glyph}

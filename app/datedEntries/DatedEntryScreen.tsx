@@ -1,38 +1,25 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppButton, type ButtonAction } from '@/components/common/AppButton';
-import { useTheme } from '@/components/theme/theme';
 import { ActionBar } from '@/components/ui/ActionBar';
-import { RowList } from '@/components/ui/RowList';
 import { Screen } from '@/components/ui/Screen';
 import { useFormatters } from '@/components/useFormatters';
-import { SPACING } from '@/constants/layout';
 import { findNextEntryIndex, type DatedEntry, type ExportDescriptor } from '@/domain/datedEntry';
 import { countDaysBetween } from '@/domain/localDate';
 import { useToday } from '@/stores/clock';
 
-import { DatedEntryRow } from './DatedEntryRow';
+import { DatedEntryList, type DatedEntryListProps } from './DatedEntryList';
+import { ExportBar } from './ExportBar';
+import { useIsCompact } from './useIsCompact';
 import { YearStepper } from './YearStepper';
 
-/** The window width, divided by the font scale, below which secondary buttons show only icons. */
-const MIN_LABELLED_WIDTH = 280;
-
-interface DatedEntryScreenProps<Entry> {
+interface DatedEntryScreenProps<Entry> extends DatedEntryListProps<Entry> {
   title: string;
-  year: number;
   onChangeYear: (year: number) => void;
   /** `label` is the name of the selected region, or the request to select one. */
   regionButton?: Pick<ButtonAction, 'label' | 'onPress'>;
-  /** The entries that overlap `year`, sorted by `startDate`. Empty while `stateView` is set. */
-  entries: readonly Entry[];
-  renderGlyph?: (entry: Entry) => ReactNode;
-  /** A `Banner` above the list. */
-  notice?: ReactNode;
-  /** The credit for the data, after the last entry. */
-  attribution?: ReactNode;
-  /** A `StateView` that replaces `notice`, the list and `attribution`. */
+  /** A `StateView` that replaces `notice`, the list and `attribution`. `entries` is then empty. */
   stateView?: ReactNode;
   /** The export buttons are disabled without it, or while `entries` is empty. */
   exportDescriptor?: ExportDescriptor;
@@ -42,22 +29,18 @@ interface DatedEntryScreenProps<Entry> {
 /** One year of dated entries, with a year stepper, a region button and the export actions. */
 export function DatedEntryScreen<Entry extends DatedEntry>({
   title,
-  year,
   onChangeYear,
   regionButton,
-  entries,
-  renderGlyph,
-  notice,
-  attribution,
   stateView,
-  exportDescriptor,
+  exportDescriptor: descriptor,
   testID,
+  ...listProps
 }: DatedEntryScreenProps<Entry>) {
   const { t } = useTranslation();
   const { language, formatDate, formatCountdown } = useFormatters();
-  const { fontScale } = useTheme();
-  const isCompact = useWindowDimensions().width / fontScale < MIN_LABELLED_WIDTH;
+  const isCompact = useIsCompact();
   const today = useToday();
+  const { year, entries } = listProps;
   const nextIndex = findNextEntryIndex(entries, year, today);
 
   function getSubtitle(): string | undefined {
@@ -74,50 +57,42 @@ export function DatedEntryScreen<Entry extends DatedEntry>({
   }
 
   const footer = (
-    <ActionBar>
-      <YearStepper
-        year={year}
-        onChangeYear={onChangeYear}
-        isFlexible={!regionButton || isCompact}
-      />
-      {regionButton && (
-        <AppButton
-          {...regionButton}
-          icon="map-marker-outline"
-          isIconOnly={isCompact}
-          isFlexible={!isCompact}
-          testID="region-button"
+    <>
+      <ActionBar>
+        <YearStepper
+          year={year}
+          onChangeYear={onChangeYear}
+          isFlexible={!regionButton || isCompact}
         />
-      )}
-    </ActionBar>
+        {regionButton && (
+          <AppButton
+            {...regionButton}
+            icon="map-marker-outline"
+            isIconOnly={isCompact}
+            isFlexible={!isCompact}
+            testID="region-button"
+          />
+        )}
+      </ActionBar>
+      <ExportBar
+        listName={[`${title} ${year}`, regionButton?.label].filter(Boolean).join(' · ')}
+        year={year}
+        entryExport={
+          descriptor && entries.length > 0 ? { entries, descriptor, language } : undefined
+        }
+      />
+    </>
   );
 
   return (
     <Screen title={title} subtitle={getSubtitle()} footer={footer} testID={testID}>
       {stateView || (
-        <>
-          {notice}
-          <RowList
-            key={`${year}:${exportDescriptor?.regionCode}`}
-            data={entries}
-            initialScrollIndex={nextIndex > 0 ? nextIndex : undefined}
-            renderItem={({ item: entry, index }) => (
-              <DatedEntryRow
-                entry={entry}
-                isNext={index === nextIndex}
-                glyph={renderGlyph?.(entry)}
-              />
-            )}
-            ListFooterComponent={
-              attribution ? <View style={styles.attribution}>{attribution}</View> : null
-            }
-          />
-        </>
+        <DatedEntryList
+          key={`${year}:${descriptor?.regionCode}`}
+          nextIndex={nextIndex}
+          {...listProps}
+        />
       )}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  attribution: { paddingHorizontal: SPACING.tiny, paddingTop: SPACING.medium },
-});
