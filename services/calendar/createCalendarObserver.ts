@@ -28,7 +28,7 @@ export function createCalendarObserver(
         listener();
       }
 
-      const subscription = observerModule.addListener('onChange', () => {
+      const subscription = observerModule.addListener('onCalendarChange', () => {
         clearTimeout(debounceTimer);
         debounceTimer = setTimeout(notifyListener, DEBOUNCE_DELAY_MS);
         maxDelayTimer ??= setTimeout(notifyListener, MAX_DELAY_MS);
