@@ -2,7 +2,7 @@ import type { NewEvent } from '@/domain/eventDetails';
 
 import type { AdapterContext, NativeEventHandle } from './CalendarModule';
 import { buildCreateInput } from './eventInput';
-import { assertWritable, findCalendar } from './nativeCalendars';
+import { getWritableCalendar } from './nativeCalendars';
 import { assertSafeCreate } from './writeGuards';
 
 export async function createNativeEvent(
@@ -10,7 +10,6 @@ export async function createNativeEvent(
   newEvent: NewEvent,
 ): Promise<NativeEventHandle> {
   assertSafeCreate(newEvent, context.platform);
-  const calendar = await findCalendar(context, newEvent.calendarId);
-  assertWritable(calendar, newEvent.calendarId);
+  const calendar = await getWritableCalendar(context, newEvent.calendarId);
   return calendar.createEvent(buildCreateInput(newEvent, calendar, context.platform));
 }

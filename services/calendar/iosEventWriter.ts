@@ -12,6 +12,7 @@ import {
   type SafeScopes,
   type WriteTarget,
 } from './EventWriter';
+import { getWritableCalendar } from './nativeCalendars';
 import { findOccurrence, listOccurrences } from './nativeEvents';
 
 /** Two windows exceed the four years between occurrences on 29 February. */
@@ -75,6 +76,7 @@ export function createIosEventWriter(context: AdapterContext): EventWriter {
   };
 
   async function updateEvent(target: WriteTarget, changes: EventChanges, scope: SeriesScope) {
+    if (changes.calendarId !== undefined) await getWritableCalendar(context, changes.calendarId);
     const handle = await getScopedHandle(target, scope);
     const input = buildUpdateInput(context, handle, changes);
     if (handle.allDay && input.allDay === false) await convertToTimed(handle, input);

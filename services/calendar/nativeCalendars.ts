@@ -44,6 +44,12 @@ export function assertWritable(
   throw new CalendarError('calendarNotWritable', `Calendar "${calendarId}" ${reason}`);
 }
 
+export async function getWritableCalendar(context: AdapterContext, calendarId: string) {
+  const calendar = await findCalendar(context, calendarId);
+  assertWritable(calendar, calendarId);
+  return calendar;
+}
+
 export function createLocalNativeCalendar(
   { calendarModule, platform }: AdapterContext,
   title: string,
