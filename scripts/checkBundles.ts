@@ -1,22 +1,14 @@
-import { readdirSync, readFileSync } from 'node:fs';
-import path from 'node:path';
+import licenseNotices from '@/assets/data/licenses.json';
 
-const BUNDLE_DIRECTORY = 'dist/native/_expo/static/js';
+import { BUNDLE_PLATFORMS, findPackageDirectories, readBundleSources } from './bundleSources';
+
 const ROOT_COMPONENT_SOURCE = '/app/AppRoot.tsx';
 const TOOLING_SOURCE_PATTERN =
   /^\/(dev|test|benchmarks)\/|\/node_modules\/(rrule|date-holidays|react-native-paper-dates)\//;
 
-function readBundleSources(platform: string): string[] {
-  const directory = path.join(BUNDLE_DIRECTORY, platform);
-  return readdirSync(directory)
-    .filter((fileName) => fileName.endsWith('.map'))
-    .flatMap((fileName) => {
-      const sourceMapText = readFileSync(path.join(directory, fileName), 'utf8');
-      return (JSON.parse(sourceMapText) as { sources: string[] }).sources;
-    });
-}
+const creditedPackageNames = licenseNotices.flatMap(({ packageNames }) => packageNames);
 
-for (const platform of ['ios', 'android']) {
+for (const platform of BUNDLE_PLATFORMS) {
   const sources = readBundleSources(platform);
   // TOOLING_SOURCE_PATTERN only matches if source paths are relative to the repository root.
   if (!sources.includes(ROOT_COMPONENT_SOURCE)) {
@@ -26,6 +18,14 @@ for (const platform of ['ios', 'android']) {
   if (toolingSources.length > 0) {
     throw new Error(
       `The ${platform} bundle contains tooling modules: ${toolingSources.join(', ')}`,
+    );
+  }
+  const uncreditedPackageNames = [...findPackageDirectories(sources).keys()].filter(
+    (name) => !creditedPackageNames.includes(name),
+  );
+  if (uncreditedPackageNames.length > 0) {
+    throw new Error(
+      `licenses.json lacks ${uncreditedPackageNames.join(', ')}: run npm run generate:licenses`,
     );
   }
   console.log(`${platform}: ${sources.length} modules, none from dev/, test/ or benchmarks/`);
