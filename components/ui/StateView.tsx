@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { AppButton, type ButtonAction } from '@/components/common/AppButton';
 import { AppText } from '@/components/common/AppText';
 import { Illustration, type IllustrationName } from '@/components/icons/Illustration';
+import { useTheme } from '@/components/theme/theme';
 import { SPACING } from '@/constants/layout';
 
 import { ScrollColumn } from './ScrollColumn';
@@ -29,6 +29,7 @@ export function StateView({
   children,
   testID,
 }: StateViewProps) {
+  const theme = useTheme();
   return (
     <ScrollColumn
       testID={testID}
@@ -45,7 +46,7 @@ export function StateView({
         </AppText>
       )}
       {children}
-      {isLoading && <ActivityIndicator aria-label={message} />}
+      {isLoading && <ActivityIndicator aria-label={message} color={theme.text} />}
       {action && <AppButton {...action} style={styles.action} />}
     </ScrollColumn>
   );
