@@ -1,4 +1,5 @@
 import type { Birthday } from './birthday';
+import { compareStrings } from './compareStrings';
 import { getDateParts, isLeapYear, padNumber, type LocalDate } from './localDate';
 import { normalizeSearchText } from './searchText';
 
@@ -26,10 +27,11 @@ function getNameKey(name: string): string {
     .join(' ');
 }
 
-/** Compares code units, because `localeCompare` in Hermes crosses into native code on each call. */
 function compareByName(first: IndexedBirthday, second: IndexedBirthday): number {
-  const field = first.normalizedName === second.normalizedName ? 'key' : 'normalizedName';
-  return Number(first[field] > second[field]) - Number(first[field] < second[field]);
+  return (
+    compareStrings(first.normalizedName, second.normalizedName) ||
+    compareStrings(first.key, second.key)
+  );
 }
 
 /** Keeps the first of equal entries. An entry with a year replaces its equivalent without one. */

@@ -1,7 +1,8 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
 
 import { parseNoteBirthdays, type Birthday } from '@/domain/birthday';
-import type { Note } from '@/domain/note';
+import type { Note, NotesById } from '@/domain/note';
+import { joinNoteText } from '@/domain/noteText';
 import { useNotes } from '@/stores/notes';
 
 const birthdaysByNote = new WeakMap<Note, Birthday[]>();
@@ -10,13 +11,14 @@ let latestBirthdays: Birthday[] = [];
 function getNoteBirthdays(note: Note): Birthday[] {
   let birthdays = birthdaysByNote.get(note);
   if (!birthdays) {
-    birthdays = [note.title, note.body].flatMap((text) => parseNoteBirthdays(text));
+    const { title, body } = joinNoteText(note);
+    birthdays = [...parseNoteBirthdays(title), ...parseNoteBirthdays(body)];
     birthdaysByNote.set(note, birthdays);
   }
   return birthdays;
 }
 
-function selectBirthdays({ notesById }: { notesById: Record<string, Note> }): Birthday[] {
+function selectBirthdays({ notesById }: { notesById: NotesById }): Birthday[] {
   const birthdays = Object.values(notesById).flatMap(getNoteBirthdays);
   latestBirthdays = replaceEqualDeep(latestBirthdays, birthdays);
   return latestBirthdays;
