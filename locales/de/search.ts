@@ -1,4 +1,17 @@
 import type { search as english } from '../en/search';
 import type { Translation } from '../Translation';
 
-export const search: Translation<typeof english> = {};
+export const search: Translation<typeof english> = {
+  title: 'Suche',
+  prompt: 'Finde einen Termin oder eine Notiz',
+  promptDetail: 'Gib einen Teil von Titel, Ort oder Text ein.',
+  scanning: 'Deine Kalender werden durchsucht …',
+  resultCount_one: '{{count}} Treffer',
+  resultCount_other: '{{count}} Treffer',
+  earlier: 'Früher suchen',
+  later: 'Später suchen',
+  pastEvents: 'Vergangene Termine',
+  showAllNotes: 'Alle {{noteCount}} Notizen anzeigen',
+  notesOnly: 'Der Kalenderzugriff ist aus, daher werden nur deine Notizen durchsucht.',
+  readFailed: 'Einige Monate konnten nicht gelesen werden. Daher können Termine fehlen.',
+};

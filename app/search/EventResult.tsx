@@ -1,0 +1,45 @@
+import { useTranslation } from 'react-i18next';
+
+import { openWeek } from '@/app/navigation/routes';
+import { getTimingTexts } from '@/app/week/entryTexts';
+import { ColorDot } from '@/components/common/ColorDot';
+import { Icon } from '@/components/common/Icon';
+import { useFormatters } from '@/components/useFormatters';
+import type { CalendarEvent, DeviceCalendar } from '@/domain/calendarEvent';
+import type { LocalDate } from '@/domain/localDate';
+import { getSearchExcerpt } from '@/domain/searchExcerpt';
+
+import { ResultCard } from './ResultCard';
+
+interface EventResultProps {
+  event: CalendarEvent;
+  /** The date under which the event is listed. */
+  date: LocalDate;
+  calendar?: DeviceCalendar;
+  query: string;
+}
+
+export function EventResult({ event, date, calendar, query }: EventResultProps) {
+  const { t } = useTranslation();
+  const formatters = useFormatters();
+  const { title, location, notes, timing } = event;
+  const timingText =
+    timing.kind === 'allDay' && timing.startDate !== timing.endDate
+      ? [timing.startDate, timing.endDate]
+          .map((boundary) => formatters.formatDate(boundary, 'short'))
+          .join(' – ')
+      : getTimingTexts(timing, date, formatters, t).description;
+  return (
+    <ResultCard
+      marker={calendar && <ColorDot color={calendar.color} size={10} />}
+      title={title || t('common.noTitle')}
+      details={[
+        [timingText, calendar?.title, location].filter(Boolean).join(' · '),
+        getSearchExcerpt(notes, query, `${title}\n${location}`),
+      ]}
+      glyph={event.seriesRole !== 'none' && <Icon name="repeat" size={16} tone="textSecondary" />}
+      accessibilityHint={formatters.formatDate(date, 'long')}
+      onPress={() => openWeek(date, event.key)}
+    />
+  );
+}
