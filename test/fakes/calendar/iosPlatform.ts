@@ -48,7 +48,7 @@ function getFields(occurrence: Occurrence): NativeEvent {
     timeZone: 'MEZ',
     url: row.url ? decodeURIComponent(row.url) : undefined,
     alarms: (row.alarms.length > 0 ? row.alarms : null) as Alarm[],
-    recurrenceRule: row.rrule ? parseRule(row.rrule, true) : null,
+    recurrenceRule: row.rrule ? parseRule(convertUntil(row.rrule, row.allDay, false), true) : null,
   };
 }
 
@@ -81,8 +81,11 @@ function applyInput(occurrence: Occurrence, input: NativeEventInput): EventRow {
     ...pickDefinedFields(input, ['calendarId', 'title', 'location', 'notes', 'url']),
     ...pickDefinedFields(input, ['availability', 'timeZone']),
     ...(alarms !== undefined && { alarms: (alarms ?? []).map(toStoredAlarm) }),
+    rrule: row.rrule && convertUntil(row.rrule, row.allDay, allDay),
     ...(recurrenceRule !== undefined && {
-      rrule: recurrenceRule ? formatRule(recurrenceRule, true) : undefined,
+      rrule: recurrenceRule
+        ? convertUntil(formatRule(recurrenceRule, true), false, allDay)
+        : undefined,
     }),
     ...(allDay ? dayBounds : timedBounds),
     allDay,

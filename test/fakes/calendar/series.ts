@@ -11,11 +11,11 @@ const EXPANSION_MARGIN_MS = 180 * DAY_MS;
 const expansions = new WeakMap<EventRow, { limitMs: number; startsMs: number[] }>();
 
 /** rrule computes in UTC, so a timed series is expanded on its wall-clock time read as UTC. */
-function toWallClockMs(instantMs: number, { allDay }: EventRow): number {
+function toWallClockMs(instantMs: number, { allDay }: Pick<EventRow, 'allDay'>): number {
   return allDay ? instantMs : instantMs - new Date(instantMs).getTimezoneOffset() * MINUTE_MS;
 }
 
-function fromWallClockMs(wallClockMs: number, { allDay }: EventRow): number {
+function fromWallClockMs(wallClockMs: number, { allDay }: Pick<EventRow, 'allDay'>): number {
   return allDay ? wallClockMs : Date.parse(new Date(wallClockMs).toISOString().slice(0, -1));
 }
 
@@ -54,12 +54,25 @@ export function splitRule(row: EventRow, rrule: string, startMs: number) {
   };
 }
 
+function formatUntil(untilMs: number): string {
+  return new Date(untilMs).toISOString().replace(/[-:]|\.\d+/g, '');
+}
+
+/** UNTIL is an instant in a timed row, and a wall-clock time read as UTC in an all-day row. */
+export function convertUntil(rrule: string, wasAllDay: boolean, isAllDay: boolean): string {
+  const { until } = RRule.parseString(rrule);
+  if (!until || wasAllDay === isAllDay) return rrule;
+  const wallClockMs = toWallClockMs(until.getTime(), { allDay: wasAllDay });
+  const untilMs = fromWallClockMs(wallClockMs, { allDay: isAllDay });
+  return rrule.replace(/UNTIL=[^;]+/, `UNTIL=${formatUntil(untilMs)}`);
+}
+
 /** iOS writes weekday 1 as Monday, although it reads Sunday as 1. Android drops the weekdays. */
 export function formatRule(rule: RecurrenceRule, keepsDays: boolean): string {
   const { frequency, interval, endDate, occurrence, daysOfTheWeek } = rule;
   const weekdayNames = ['MO', 'TU', 'WE', 'TH', 'FR', 'SA', 'SU'];
   const weekdays = daysOfTheWeek?.map(({ dayOfTheWeek }) => weekdayNames[dayOfTheWeek - 1]);
-  const until = endDate && new Date(endDate).toISOString().replace(/[-:]|\.\d+/g, '');
+  const until = endDate && formatUntil(new Date(endDate).getTime());
   const parts = [
     `FREQ=${frequency.toUpperCase()}`,
     interval && `INTERVAL=${interval}`,
