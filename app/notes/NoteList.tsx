@@ -9,10 +9,9 @@ import { NoteRow } from './NoteRow';
 const getNoteId = ({ id }: Note) => id;
 const renderNote = ({ item }: { item: Note }) => <NoteRow note={item} />;
 
-/** Scrolls to the top for a new `query`, and when a new or edited note moves there. */
+/** Scrolls to the top for a new `query`. */
 export function NoteList({ notes, query }: { notes: readonly Note[]; query: string }) {
   const listRef = useRef<FlashListRef<Note>>(null);
-  const firstNoteId = notes[0]?.id;
-  useEffect(() => listRef.current?.scrollToOffset({ offset: 0 }), [firstNoteId, query]);
+  useEffect(() => listRef.current?.scrollToOffset({ offset: 0 }), [query]);
   return <RowList ref={listRef} data={notes} keyExtractor={getNoteId} renderItem={renderNote} />;
 }

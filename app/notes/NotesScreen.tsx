@@ -1,4 +1,4 @@
-import { useDeferredValue, useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -8,13 +8,13 @@ import { SearchField } from '@/components/common/SearchField';
 import { ActionBar } from '@/components/ui/ActionBar';
 import { Screen } from '@/components/ui/Screen';
 import { StateView } from '@/components/ui/StateView';
-import { sortNotes } from '@/domain/note';
 import { filterNotes } from '@/domain/noteSearch';
 import { useServices } from '@/services/Services';
-import { countFailedReads, hydrateNotes, useNotes, useNotesStatus } from '@/stores/notes';
+import { countFailedReads, hydrateNotes, useNotesStatus } from '@/stores/notes';
 
 import { NoteList } from './NoteList';
 import { LoadFailureBanner, WriteFailureBanner } from './NoteStorageBanners';
+import { useListedNotes } from './useListedNotes';
 
 export function NotesScreen() {
   const { t } = useTranslation();
@@ -22,12 +22,8 @@ export function NotesScreen() {
   const hydration = useNotesStatus((status) => status.hydration);
   const failedReadCount = useNotesStatus(countFailedReads);
   const [query, setQuery] = useState('');
-  // Deferred, so that neither a keystroke in the editor nor one in the search waits for the list.
-  const notesById = useDeferredValue(useNotes((state) => state.notesById));
-  const listedQuery = useDeferredValue(query);
-  const isLoading = useDeferredValue(hydration === 'pending');
-  const notes = useMemo(() => sortNotes(Object.values(notesById), 'updatedAt'), [notesById]);
-  const matches = useMemo(() => filterNotes(notes, listedQuery), [notes, listedQuery]);
+  const notes = useListedNotes();
+  const matches = useMemo(() => filterNotes(notes, query), [notes, query]);
   const hasNotes = notes.length > 0;
   const hasLoadFailed = hydration === 'failed' || (!hasNotes && failedReadCount > 0);
 
@@ -49,7 +45,9 @@ export function NotesScreen() {
   }
 
   function renderContent() {
-    if (isLoading) return <StateView illustration="note" message={t('common.loading')} isLoading />;
+    if (hydration === 'pending') {
+      return <StateView illustration="note" message={t('common.loading')} isLoading />;
+    }
     if (hasLoadFailed) {
       return (
         <StateView
@@ -68,7 +66,8 @@ export function NotesScreen() {
     if (matches.length === 0) {
       return <StateView illustration="search" message={t('common.noMatches')} />;
     }
-    return <NoteList notes={matches} query={listedQuery} />;
+    // A new or edited note moves to the top, and the key returns the list there.
+    return <NoteList key={notes[0]?.id} notes={matches} query={query} />;
   }
 
   return (
