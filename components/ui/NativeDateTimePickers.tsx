@@ -1,17 +1,19 @@
 import CommunityPicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import { AppButton } from '@/components/common/AppButton';
 import { useTheme } from '@/components/theme/theme';
 import { useFormatters } from '@/components/useFormatters';
 import type { DateTimePickerProps } from '@/services/DateTimePicker';
 import { useSettings } from '@/stores/settings';
 
-import { ActionBar } from './ActionBar';
+import { PickerButtons } from './PickerButtons';
 import { ScrollColumn } from './ScrollColumn';
 import { Sheet } from './Sheet';
+
+/** The inline calendar has a fixed width of about 330 points, and the sheet's margins add 42. */
+const MIN_INLINE_CALENDAR_WINDOW_WIDTH = 372;
 
 /** Opens Android's own date or time dialog. */
 export function AndroidDateTimePicker({
@@ -28,17 +30,31 @@ export function AndroidDateTimePicker({
 
   useEffect(() => {
     const { firstWeekday, timeFormat } = useSettings.getState();
+    let isOpen = true;
+    function closeDialog(selectedValue?: Date) {
+      if (!isOpen) return;
+      isOpen = false;
+      if (selectedValue) handleConfirm(selectedValue);
+      else handleDismiss();
+    }
+
     DateTimePickerAndroid.open({
       mode,
       value,
       is24Hour: timeFormat === 'h24',
+      // The module counts from 0 for Sunday, and adds 1 for java.util.Calendar.
       firstDayOfWeek: firstWeekday === 'sun' ? 0 : 1,
       positiveButton: { label: confirmLabel },
       negativeButton: { label: cancelLabel },
-      onValueChange: (_event, selectedValue) => handleConfirm(selectedValue),
-      onDismiss: () => handleDismiss(),
-      onError: () => handleDismiss(),
+      onValueChange: (_event, selectedValue) => closeDialog(selectedValue),
+      onDismiss: () => closeDialog(),
+      onError: () => closeDialog(),
     });
+    return () => {
+      // While a dialog of `mode` exists, a further `open` call never reports a result.
+      if (isOpen) DateTimePickerAndroid.dismiss(mode).catch(() => undefined);
+      isOpen = false;
+    };
   }, [mode, value, confirmLabel, cancelLabel]);
 
   return null;
@@ -53,10 +69,10 @@ export function IosDateTimePicker({
   onConfirm,
   onDismiss,
 }: DateTimePickerProps) {
-  const { t } = useTranslation();
   const theme = useTheme();
   const { language } = useFormatters();
   const [selectedValue, setSelectedValue] = useState(value);
+  const fitsCalendar = useWindowDimensions().width >= MIN_INLINE_CALENDAR_WINDOW_WIDTH;
   // UIDatePicker takes the hour cycle and the first weekday only from its locale.
   const locale = useSettings(({ firstWeekday, timeFormat }) => {
     if (mode === 'time') return timeFormat === 'h12' ? 'en_US' : 'en_GB';
@@ -68,7 +84,7 @@ export function IosDateTimePicker({
       <ScrollColumn contentContainerStyle={styles.content}>
         <CommunityPicker
           mode={mode}
-          display={mode === 'date' ? 'inline' : 'spinner'}
+          display={mode === 'date' && fitsCalendar ? 'inline' : 'spinner'}
           value={selectedValue}
           locale={locale}
           accentColor={theme.accent}
@@ -78,15 +94,11 @@ export function IosDateTimePicker({
           testID="native-picker"
         />
       </ScrollColumn>
-      <ActionBar>
-        <AppButton isFlexible label={t('common.cancel')} onPress={onDismiss} />
-        <AppButton
-          isFlexible
-          variant="filled"
-          label={confirmLabel}
-          onPress={() => onConfirm(selectedValue)}
-        />
-      </ActionBar>
+      <PickerButtons
+        confirmLabel={confirmLabel}
+        onConfirm={() => onConfirm(selectedValue)}
+        onDismiss={onDismiss}
+      />
     </Sheet>
   );
 }

@@ -1,123 +1,124 @@
+import moment from 'moment';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Calendar, de, en, registerTranslation, TimePickerModal } from 'react-native-paper-dates';
+import { Calendar, de, en, registerTranslation } from 'react-native-paper-dates';
 
-import { AppButton } from '@/components/common/AppButton';
 import { AppTextInput } from '@/components/common/AppTextInput';
 import { FormRow } from '@/components/common/FormRow';
-import { ActionBar } from '@/components/ui/ActionBar';
+import { PickerButtons } from '@/components/ui/PickerButtons';
+import { ScrollColumn } from '@/components/ui/ScrollColumn';
 import { Sheet } from '@/components/ui/Sheet';
 import { useFormatters } from '@/components/useFormatters';
 import { getMinuteOfDay, isLocalDate, toInstantMs, toLocalDate } from '@/domain/localDate';
 import type { DateTimePickerProps } from '@/services/DateTimePicker';
 import { useSettings } from '@/stores/settings';
 
+import { PreviewTimeGrid } from './PreviewTimeGrid';
+
 registerTranslation('en', en);
 registerTranslation('de', de);
 
 const MIN_YEAR = 1900;
 const MAX_YEAR = 2100;
-const DATE_INPUT_TEXTS = {
-  en: { label: 'Date', error: `Enter a date from ${MIN_YEAR} to ${MAX_YEAR} as YYYY-MM-DD.` },
+const INPUT_TEXTS = {
+  en: {
+    date: { label: 'Date', error: `Enter a date from ${MIN_YEAR} to ${MAX_YEAR} as YYYY-MM-DD.` },
+    time: { label: 'Time', error: 'Enter a time such as 14:30 or 2:30 PM.' },
+  },
   de: {
-    label: 'Datum',
-    error: `Gib ein Datum von ${MIN_YEAR} bis ${MAX_YEAR} als JJJJ-MM-TT ein.`,
+    date: {
+      label: 'Datum',
+      error: `Gib ein Datum von ${MIN_YEAR} bis ${MAX_YEAR} als JJJJ-MM-TT ein.`,
+    },
+    time: { label: 'Uhrzeit', error: 'Gib eine Uhrzeit wie 14:30 ein.' },
   },
 };
 
-function DatePickerContent({ confirmLabel, value, onConfirm, onDismiss }: DateTimePickerProps) {
-  const { t } = useTranslation();
-  const { language } = useFormatters();
-  const startsOnMonday = useSettings((settings) => settings.firstWeekday === 'mon');
-  const [text, setText] = useState<string>(toLocalDate(value.getTime()));
-  const [typedValue, setTypedValue] = useState(value);
-  const selectedValue = parseDate(text);
-  const { label, error } = DATE_INPUT_TEXTS[language];
-
-  function parseDate(dateText: string): Date | undefined {
-    const year = parseInt(dateText, 10);
-    if (!isLocalDate(dateText) || year < MIN_YEAR || year > MAX_YEAR) return undefined;
-    return new Date(toInstantMs(dateText, getMinuteOfDay(value.getTime())));
+/** `value` with the date or the time in `text`. Undefined if `text` is invalid. */
+function parseInstantMs(text: string, { mode, value }: DateTimePickerProps): number | undefined {
+  if (mode === 'time') {
+    const time = moment.utc(text, ['HH:mm', 'H:mm', 'h:mm A'], true);
+    if (!time.isValid()) return undefined;
+    return toInstantMs(toLocalDate(value.getTime()), time.hours() * 60 + time.minutes());
   }
+  const year = parseInt(text, 10);
+  if (!isLocalDate(text) || year < MIN_YEAR || year > MAX_YEAR) return undefined;
+  return toInstantMs(text, getMinuteOfDay(value.getTime()));
+}
+
+function PickerContent(props: DateTimePickerProps) {
+  const { mode, confirmLabel, value, onConfirm, onDismiss } = props;
+  const { language, formatTime } = useFormatters();
+  const startsOnMonday = useSettings((settings) => settings.firstWeekday === 'mon');
+  const formatInstant = mode === 'date' ? toLocalDate : formatTime;
+  const [text, setText] = useState<string>(formatInstant(value.getTime()));
+  const [typedMs, setTypedMs] = useState(value.getTime());
+  const selectedMs = parseInstantMs(text, props);
+  const { label, error } = INPUT_TEXTS[language][mode];
 
   function changeText(newText: string) {
     setText(newText);
-    setTypedValue(parseDate(newText) ?? typedValue);
+    setTypedMs(parseInstantMs(newText, props) ?? typedMs);
   }
 
   function confirmSelection() {
-    if (selectedValue) onConfirm(selectedValue);
+    if (selectedMs !== undefined) onConfirm(new Date(selectedMs));
   }
 
   return (
     <>
-      <FormRow label={label} error={selectedValue ? undefined : error}>
-        <AppTextInput
-          label={label}
-          value={text}
-          onChangeText={changeText}
-          onSubmitEditing={confirmSelection}
-          testID="date-picker-input"
-        />
-      </FormRow>
-      <View style={styles.calendar}>
-        <Calendar
-          // Calendar scrolls to `date` only when it mounts.
-          key={typedValue.getTime()}
-          mode="single"
-          locale={language}
-          startYear={MIN_YEAR}
-          endYear={MAX_YEAR}
-          startWeekOnMonday={startsOnMonday}
-          date={selectedValue ?? typedValue}
-          onChange={({ date }) => date && setText(toLocalDate(date.getTime()))}
-        />
-      </View>
-      <ActionBar>
-        <AppButton isFlexible label={t('common.cancel')} onPress={onDismiss} />
-        <AppButton
-          isFlexible
-          variant="filled"
-          label={confirmLabel}
-          isDisabled={!selectedValue}
-          onPress={confirmSelection}
-          testID="date-picker-confirm-button"
-        />
-      </ActionBar>
+      <ScrollColumn>
+        <FormRow label={label} error={selectedMs === undefined ? error : undefined}>
+          <AppTextInput
+            label={label}
+            value={text}
+            onChangeText={changeText}
+            onSubmitEditing={confirmSelection}
+            testID={`${mode}-picker-input`}
+          />
+        </FormRow>
+        {mode === 'time' ? (
+          <PreviewTimeGrid
+            instantMs={selectedMs ?? typedMs}
+            onChange={(instantMs) => setText(formatInstant(instantMs))}
+          />
+        ) : (
+          <View style={styles.calendar}>
+            <Calendar
+              // Calendar scrolls to `date` only when it mounts.
+              key={typedMs}
+              mode="single"
+              locale={language}
+              startYear={MIN_YEAR}
+              endYear={MAX_YEAR}
+              startWeekOnMonday={startsOnMonday}
+              date={new Date(selectedMs ?? typedMs)}
+              onChange={({ date }) => date && setText(formatInstant(date.getTime()))}
+            />
+          </View>
+        )}
+      </ScrollColumn>
+      <PickerButtons
+        confirmLabel={confirmLabel}
+        isConfirmDisabled={selectedMs === undefined}
+        onConfirm={confirmSelection}
+        onDismiss={onDismiss}
+        confirmTestID={`${mode}-picker-confirm-button`}
+      />
     </>
   );
 }
 
 /** Stands in for the native pickers, which have no web implementation. */
 export function PreviewDateTimePicker(props: DateTimePickerProps) {
-  const { mode, title, confirmLabel, value, onConfirm, onDismiss } = props;
-  const { t } = useTranslation();
-  const { language } = useFormatters();
-  const uses24HourClock = useSettings((settings) => settings.timeFormat === 'h24');
-  if (mode === 'date') {
-    return (
-      <Sheet title={title} onDismiss={onDismiss} testID="date-picker">
-        <DatePickerContent {...props} />
-      </Sheet>
-    );
-  }
   return (
-    <TimePickerModal
-      visible
-      locale={language}
-      label={title}
-      confirmLabel={confirmLabel}
-      cancelLabel={t('common.cancel')}
-      use24HourClock={uses24HourClock}
-      hours={value.getHours()}
-      minutes={value.getMinutes()}
-      onDismiss={onDismiss}
-      onConfirm={({ hours, minutes }) =>
-        onConfirm(new Date(toInstantMs(toLocalDate(value.getTime()), hours * 60 + minutes)))
-      }
-    />
+    <Sheet title={props.title} onDismiss={props.onDismiss} testID={`${props.mode}-picker`}>
+      <PickerContent {...props} />
+    </Sheet>
   );
 }
 
-const styles = StyleSheet.create({ calendar: { height: 380, flexShrink: 1 } });
+/** The height of a month that spans six weeks. */
+const CALENDAR_HEIGHT = 436;
+
+const styles = StyleSheet.create({ calendar: { height: CALENDAR_HEIGHT } });

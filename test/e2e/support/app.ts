@@ -99,11 +99,8 @@ export async function pickDate(page: Page, date: string) {
   await page.getByTestId('date-picker-confirm-button').click();
 }
 
-/** Enters `time` (HH:mm) in the open 24-hour time picker and confirms it. */
+/** Enters `time` (HH:mm) in the open time picker and confirms it. */
 export async function pickTime(page: Page, time: string) {
-  const picker = page.locator('[aria-modal="true"]').last();
-  for (const [index, digits] of time.split(':').entries()) {
-    await picker.getByRole('textbox').nth(index).fill(digits);
-  }
-  await picker.getByRole('button', { name: 'OK' }).click();
+  await page.getByTestId('time-picker-input').fill(time);
+  await page.getByTestId('time-picker-confirm-button').click();
 }
