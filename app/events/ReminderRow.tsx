@@ -1,11 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AppButton } from '@/components/common/AppButton';
 import { FormControl } from '@/components/common/FormControl';
 import { FormRow } from '@/components/common/FormRow';
 import { Icon } from '@/components/common/Icon';
+import { createStylesHook } from '@/components/theme/theme';
 import { OptionList } from '@/components/ui/OptionList';
 import { useFormatters } from '@/components/useFormatters';
 import { getOffsetChoices, MAX_REMINDER_COUNT, replaceOffset } from '@/domain/reminders';
@@ -29,6 +30,7 @@ interface ReminderRowProps {
 /** One line per reminder. A line opens the list that changes or removes it. */
 export function ReminderRow({ editor, isScheduleLocked }: ReminderRowProps) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const formatters = useFormatters();
   const [editedValue, setEditedValue] = useState<ReminderValue>();
   const { draft, changeDraft, isNew, storedEvent, otherAlarmCount } = editor;
@@ -62,7 +64,6 @@ export function ReminderRow({ editor, isScheduleLocked }: ReminderRowProps) {
   function renderLine(value: ReminderValue) {
     const hasOnlyOtherAlarms = value === 'none' && otherAlarmCount > 0;
     const text = hasOnlyOtherAlarms ? t('events.reminders.setElsewhere') : formatValue(value);
-    const hasAddButton = canAdd && value === alarmOffsets.at(-1);
     return (
       <View key={value} style={styles.line}>
         <FormControl
@@ -75,16 +76,6 @@ export function ReminderRow({ editor, isScheduleLocked }: ReminderRowProps) {
         >
           <Icon name={isLocked ? 'lock-outline' : 'chevron-down'} size={18} />
         </FormControl>
-        {hasAddButton && (
-          <AppButton
-            isIconOnly
-            variant="plain"
-            icon="bell-plus-outline"
-            label={t('events.reminders.add')}
-            onPress={() => setEditedValue('none')}
-            testID="add-reminder-button"
-          />
-        )}
       </View>
     );
   }
@@ -92,6 +83,17 @@ export function ReminderRow({ editor, isScheduleLocked }: ReminderRowProps) {
   return (
     <FormRow label={label} hint={hasLockedAlarms ? t('events.reminders.locked') : keptHint}>
       <View style={styles.lines}>{values.map(renderLine)}</View>
+      {canAdd && alarmOffsets.length > 0 && (
+        <AppButton
+          isIconOnly
+          variant="plain"
+          icon="bell-plus-outline"
+          label={t('events.reminders.add')}
+          onPress={() => setEditedValue('none')}
+          style={styles.addButton}
+          testID="add-reminder-button"
+        />
+      )}
       {editedValue !== undefined && (
         <OptionList<ReminderValue>
           title={label}
@@ -109,7 +111,8 @@ export function ReminderRow({ editor, isScheduleLocked }: ReminderRowProps) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStylesHook((theme) => ({
   lines: { flex: 1 },
   line: { minHeight: 49, flexDirection: 'row' },
-});
+  addButton: { alignSelf: 'stretch', borderRadius: 0, borderLeftColor: theme.strongTint },
+}));

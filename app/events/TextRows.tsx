@@ -57,5 +57,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.large,
     paddingVertical: 13,
   },
-  value: { flex: 1 },
+  value: { flex: 1, minWidth: 0 },
 });

@@ -1,5 +1,10 @@
 import type { CalendarEvent } from '@/domain/calendarEvent';
-import type { EventChanges, EventDetails, SeriesScope } from '@/domain/eventDetails';
+import {
+  getSafeEditScopes,
+  type EventChanges,
+  type EventDetails,
+  type SeriesScope,
+} from '@/domain/eventDetails';
 import { i18n } from '@/locales/i18n';
 import type { CalendarStore } from '@/services/calendar/CalendarStore';
 import { showDialog, type DialogChoice } from '@/stores/dialog';
@@ -70,10 +75,11 @@ export function askForDeleteScope(
 /** Asks nothing for a single event on which the platform performs `changes` safely. */
 export async function askForEditScope(
   calendarStore: CalendarStore,
-  { event, textEditScopes, scheduleEditScopes }: EventDetails,
+  details: EventDetails,
   changes: EventChanges,
 ): Promise<SeriesScope | undefined> {
-  const safeScopes = changes.timing || changes.alarmOffsets ? scheduleEditScopes : textEditScopes;
+  const { event } = details;
+  const safeScopes = getSafeEditScopes(details, changes);
   if (event.seriesRole === 'none' && safeScopes.includes('single')) return 'single';
   return askForScope(calendarStore, {
     event,
