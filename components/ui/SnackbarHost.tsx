@@ -92,6 +92,6 @@ const useStyles = createStylesHook((theme) => ({
     borderRadius: BORDER_RADIUS,
     backgroundColor: theme.text,
   },
-  message: { flex: 1, marginVertical: SPACING.medium, marginLeft: 14 },
+  message: { flex: 1, minWidth: 0, marginVertical: SPACING.medium, marginLeft: 14 },
   action: { alignSelf: 'stretch', justifyContent: 'center', paddingHorizontal: 14 },
 }));
