@@ -1,5 +1,8 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { BirthdaysScreen } from '@/app/birthdays/BirthdaysScreen';
 import { HolidaysScreen } from '@/app/holidays/HolidaysScreen';
@@ -40,13 +43,23 @@ const TABS = [
   { name: 'Notes', component: NotesScreen, icon: 'note-text-outline', testID: 'tab-notes' },
 ] as const;
 
+/** Scenes are transparent, and a browser keeps drawing the inactive ones behind the active one. */
+function TabScene({ children }: { children: ReactNode }) {
+  const opacity = useIsFocused() ? 1 : 0;
+  return (
+    <View collapsable={false} style={{ flex: 1, opacity }}>
+      {children}
+    </View>
+  );
+}
+
 export function TabNavigator() {
   const { t } = useTranslation();
   return (
     <Background>
       <Tab.Navigator
         tabBar={(props) => <TabBar {...props} />}
-        screenLayout={renderInErrorBoundary}
+        screenLayout={(props) => <TabScene>{renderInErrorBoundary(props)}</TabScene>}
         screenOptions={{ headerShown: false, sceneStyle: { backgroundColor: 'transparent' } }}
       >
         {TABS.map(({ name, component, icon, testID }) => (
