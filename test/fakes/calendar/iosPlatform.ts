@@ -17,7 +17,7 @@ import {
   type FakeSystem,
 } from './FakePlatform';
 import { removeOccurrence, saveOccurrence, type Span } from './iosSpans';
-import { formatRule, parseRule } from './series';
+import { convertUntil, formatRule, parseRule } from './series';
 
 const MAX_QUERY_MS = 1461 * DAY_MS;
 const LOCAL_SOURCE = { id: 'local-source', type: 'local', name: 'On My iPhone' };
