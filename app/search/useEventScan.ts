@@ -11,6 +11,7 @@ import {
   type SearchEntry,
 } from '@/domain/eventSearch';
 import { MINUTE_MS } from '@/domain/localDate';
+import { createTaskQueue } from '@/services/calendar/taskQueue';
 import { useServices } from '@/services/Services';
 import { useToday } from '@/stores/clock';
 import { useVisibleEvents } from '@/stores/pendingDeletions';
@@ -24,6 +25,9 @@ interface MonthSpan {
 
 /** Without the observer nothing signals a change, and a scan is too costly for the minute tick. */
 const POLLING_OPTIONS = { staleTime: MINUTE_MS, refetchInterval: 10 * MINUTE_MS };
+
+/** Concurrent scans would interleave their calls, so that the nearest month ended with the last. */
+const enqueueScan = createTaskQueue();
 
 function combineChunks(results: UseQueryResult<MonthChunk>[]) {
   // The query observer compares this result deeply; keyed by month, only new chunks are visited.
@@ -68,7 +72,11 @@ export function useEventScan({ firstOffset, lastOffset }: MonthSpan) {
         queryKey: [...CALENDAR_QUERY_KEY, 'search', calendarIds, range.startDate],
         queryFn: async ({ signal }: { signal: AbortSignal }): Promise<MonthChunk> => ({
           monthStart: range.startDate,
-          entries: createSearchEntries(await calendarStore.scanEvents(calendarIds, range, signal)),
+          entries: createSearchEntries(
+            await enqueueScan('background', () =>
+              calendarStore.scanEvents(calendarIds, range, signal),
+            ),
+          ),
         }),
         meta: UNPOLLED_QUERY_META,
         ...(!calendarObserver && POLLING_OPTIONS),
