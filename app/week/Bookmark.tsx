@@ -3,18 +3,25 @@ import Svg, { Path } from 'react-native-svg';
 
 import { useSharedStyles } from '@/components/theme/sharedStyles';
 import { createStylesHook, useTheme } from '@/components/theme/theme';
-import { TOUCH_TARGET_SIZE } from '@/constants/layout';
 import { getWeekEnd } from '@/domain/week';
 import { useDisplayedWeek } from '@/stores/displayedWeek';
 
 import { showCurrentWeek, useCurrentWeekStart } from './data/displayedWeekStart';
 import { useWeekView } from './WeekViewContext';
 
-export const BOOKMARK_TAB_LENGTH = 12;
 const RIBBON_WIDTH = 18;
 const RIBBON_MARGIN = 9;
 /** The width at the end of a cell's header that the ribbon covers. */
 export const RIBBON_CLEARANCE = RIBBON_WIDTH + RIBBON_MARGIN;
+const HORIZONTAL_TAB = { right: RIBBON_MARGIN, width: 32, height: 9 };
+const VERTICAL_TAB = { top: 24, width: 14, height: 32 };
+/** Below the book, the touch area stops short of the action bar. */
+const TAB_HIT_SLOPS = {
+  top: 18,
+  left: 15,
+  right: 15,
+  bottom: { top: 20, left: 18, right: 18, bottom: 3 },
+};
 
 /** The full ribbon, on the top right corner of the current week. */
 export function BookmarkRibbon() {
@@ -52,8 +59,7 @@ export function BookmarkTab() {
       role="button"
       aria-label={t('week.bookmark')}
       testID="bookmark-tab"
-      // Below the book, a larger touch area would cover the action bar.
-      hitSlop={edge === 'bottom' ? undefined : { [edge]: TOUCH_TARGET_SIZE - BOOKMARK_TAB_LENGTH }}
+      hitSlop={TAB_HIT_SLOPS[edge]}
       onPress={showCurrentWeek}
       style={({ pressed }) => [styles.tab, styles[edge], pressed && sharedStyles.pressed]}
     />
@@ -62,15 +68,9 @@ export function BookmarkTab() {
 
 const useStyles = createStylesHook((theme) => ({
   ribbon: { position: 'absolute', top: -6, right: RIBBON_MARGIN },
-  tab: {
-    position: 'absolute',
-    width: TOUCH_TARGET_SIZE,
-    height: TOUCH_TARGET_SIZE,
-    borderRadius: 3,
-    backgroundColor: theme.accent,
-  },
-  top: { top: -7, right: 2 * TOUCH_TARGET_SIZE },
-  bottom: { bottom: 2 - BOOKMARK_TAB_LENGTH, right: 2 * TOUCH_TARGET_SIZE },
-  left: { left: -2 - BOOKMARK_TAB_LENGTH, top: 24 },
-  right: { right: -2 - BOOKMARK_TAB_LENGTH, top: 24 },
+  tab: { position: 'absolute', backgroundColor: theme.accent },
+  top: { ...HORIZONTAL_TAB, bottom: '100%', borderTopLeftRadius: 3, borderTopRightRadius: 3 },
+  bottom: { ...HORIZONTAL_TAB, top: '100%', borderBottomLeftRadius: 3, borderBottomRightRadius: 3 },
+  left: { ...VERTICAL_TAB, right: '100%', borderTopLeftRadius: 3, borderBottomLeftRadius: 3 },
+  right: { ...VERTICAL_TAB, left: '100%', borderTopRightRadius: 3, borderBottomRightRadius: 3 },
 }));

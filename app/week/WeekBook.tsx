@@ -8,7 +8,7 @@ import { useFormatters } from '@/components/useFormatters';
 import { SPACING } from '@/constants/layout';
 import { useSettings } from '@/stores/settings';
 
-import { BOOKMARK_TAB_LENGTH, BookmarkTab } from './Bookmark';
+import { BookmarkTab } from './Bookmark';
 import { useCalendarsById } from './data/useCalendarsById';
 import { PAGE_RADIUS } from './flip/Page';
 import { useMeasuredSize } from './useMeasuredSize';
@@ -56,8 +56,8 @@ export const WeekBook = memo(function WeekBook({
       />
       {weekView && (
         <WeekViewContext value={weekView}>
-          <BookmarkTab />
           <WeekPager key={firstWeekday} />
+          <BookmarkTab />
         </WeekViewContext>
       )}
       <LinearGradient
@@ -76,7 +76,7 @@ const useStyles = createStylesHook((theme) => ({
     zIndex: 1,
     marginHorizontal: SPACING.medium,
     marginTop: SPACING.medium,
-    marginBottom: BOOKMARK_TAB_LENGTH,
+    marginBottom: SPACING.large,
   },
   landscapeBook: {
     flex: 1,

@@ -116,6 +116,7 @@ export function usePageFlip({
           isVerticalDrag.set(!isLandscape && Math.abs(translationY) > Math.abs(translationX));
         followDrag(projectOnDragAxis(translationX, translationY));
       })
+      // eslint-disable-next-line react-hooks/refs -- The gesture calls this handler after rendering.
       .onEnd(({ translationX, translationY, velocityX, velocityY }, isReleased) => {
         const translation = projectOnDragAxis(translationX, translationY);
         const isCompleted =
