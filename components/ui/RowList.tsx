@@ -1,6 +1,6 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import type { Ref } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useImperativeHandle, useRef, useState, type Ref } from 'react';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 
 import { SPACING } from '@/constants/layout';
 
@@ -11,16 +11,48 @@ function RowSeparator() {
   return <View style={styles.separator} />;
 }
 
-/** A virtualized list of cards. */
-export function RowList<Item>(props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> }) {
+/**
+ * A virtualized list of cards. It unmounts its rows while it has no height, because on a screen with
+ * `display: none` FlashList measures every row as 0 high and then mounts them all.
+ */
+export function RowList<Item>({
+  ref,
+  ...props
+}: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> }) {
+  const listRef = useRef<FlashListRef<Item>>(null);
+  const [hasHeight, setHasHeight] = useState(true);
+  const [scrollIndex, setScrollIndex] = useState(props.initialScrollIndex);
+  useImperativeHandle<FlashListRef<Item> | null, FlashListRef<Item> | null>(
+    ref,
+    () => listRef.current,
+  );
+
+  function updateVisibility({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    if (layout.height === 0 && listRef.current)
+      setScrollIndex(listRef.current.getFirstVisibleIndex());
+    setHasHeight(layout.height > 0);
+  }
+
   return (
-    <FlashList
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={SCROLL_ANCHORING}
-      ItemSeparatorComponent={RowSeparator}
-      {...props}
-    />
+    <View style={styles.container}>
+      {/* The first child, so that its layout event precedes those of the rows. */}
+      <View style={styles.heightProbe} onLayout={updateVisibility} />
+      {hasHeight && (
+        <FlashList
+          keyboardShouldPersistTaps="handled"
+          maintainVisibleContentPosition={SCROLL_ANCHORING}
+          ItemSeparatorComponent={RowSeparator}
+          {...props}
+          ref={listRef}
+          initialScrollIndex={scrollIndex && props.data?.[scrollIndex] ? scrollIndex : undefined}
+        />
+      )}
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ separator: { height: SPACING.small } });
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+  heightProbe: { position: 'absolute', width: 1, height: '100%' },
+  separator: { height: SPACING.small },
+});

@@ -87,7 +87,7 @@ test.describe('list', () => {
     await expect(page.getByTestId('note-title-input')).toHaveValue('Packing');
   });
 
-  test('mounts only the visible rows and shows a new note at the top', async ({ page }) => {
+  test('mounts few rows, keeps its position and shows a new note at the top', async ({ page }) => {
     const notes = Array.from({ length: 300 }, (_, index) => ({
       title: `N${index}.`,
       body: 'Text',
@@ -96,7 +96,15 @@ test.describe('list', () => {
     await getNoteRow(page, 'N0.').hover();
     await page.mouse.wheel(0, 3_000);
     await expect(getNoteRow(page, 'N0.')).not.toBeInViewport();
+    await page.clock.runFor(1_000);
+    await page.mouse.click(200, 400);
+    const openedTitle = await page.getByTestId('note-title-input').inputValue();
+    await page.clock.runFor(1_000);
     expect(await page.getByTestId('note-row').count()).toBeLessThan(40);
+    await page.getByTestId('back-button').click();
+    await page.clock.runFor(1_000);
+    await expect(getNoteRow(page, openedTitle)).toBeInViewport();
+
     await page.getByTestId('add-note-button').click();
     await page.getByTestId('note-title-input').fill('Newest');
     await page.getByTestId('save-button').click();
