@@ -3,6 +3,7 @@ import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { FontScaleLimit } from '@/components/theme/FontScaleLimit';
 import { createStylesHook, useTheme } from '@/components/theme/theme';
 import { useFormatters } from '@/components/useFormatters';
 import { SPACING } from '@/constants/layout';
@@ -56,7 +57,9 @@ export const WeekBook = memo(function WeekBook({
       />
       {weekView && (
         <WeekViewContext value={weekView}>
-          <WeekPager key={firstWeekday} />
+          <FontScaleLimit maxFontScale={weekView.layout.fontScale}>
+            <WeekPager key={firstWeekday} />
+          </FontScaleLimit>
           <BookmarkTab />
         </WeekViewContext>
       )}

@@ -21,10 +21,9 @@ export interface WeekLayout {
 export const PAGE_BORDER_WIDTH = 1;
 const MIN_ROW_HEIGHT = 24;
 /** Sizes at font scale 1. */
-const HEADER_TEXT_HEIGHT = 20;
-const ROW_TEXT_HEIGHT = 20;
-const MIN_CELL_WIDTH = 130;
-const HEADER_PADDING = 8;
+const ROW_TEXT_HEIGHT = 23;
+const MIN_CELL_WIDTH = 140;
+const HEADER_PADDING = 5;
 
 /** Caps `systemFontScale` so that a cell holds its label, one event and "+N more". */
 export function getWeekLayout(
@@ -37,14 +36,16 @@ export function getWeekLayout(
     height: (bookSize.height - 2 * PAGE_BORDER_WIDTH) / 4,
   };
   const maxFontScale = Math.min(
-    (cellSize.height - HEADER_PADDING) / (HEADER_TEXT_HEIGHT + 2 * MIN_ROW_HEIGHT),
+    cellSize.height / (3 * MIN_ROW_HEIGHT),
     cellSize.width / MIN_CELL_WIDTH,
   );
   const fontScale = Math.min(systemFontScale, Math.max(1, maxFontScale));
-  const headerHeight = Math.floor(HEADER_TEXT_HEIGHT * fontScale) + HEADER_PADDING;
   const minRowHeight = Math.max(MIN_ROW_HEIGHT, Math.floor(ROW_TEXT_HEIGHT * fontScale));
+  // The header is one row, plus as much of its padding as the rows leave.
+  const rowCount = Math.max(1, Math.floor(cellSize.height / minRowHeight) - 1);
+  const spareHeight = Math.max(0, Math.floor(cellSize.height) - (rowCount + 1) * minRowHeight);
+  const headerHeight = minRowHeight + Math.min(HEADER_PADDING, spareHeight);
   const rowAreaHeight = cellSize.height - headerHeight;
-  const rowCount = Math.max(1, Math.floor(rowAreaHeight / minRowHeight));
   return {
     isLandscape,
     bookSize,

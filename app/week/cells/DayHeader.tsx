@@ -94,7 +94,7 @@ export function DayHeader({ day, isToday, isUnderRibbon }: DayHeaderProps) {
 }
 
 const useStyles = createStylesHook((theme) => ({
-  header: { flexDirection: 'row', paddingTop: SPACING.tiny },
+  header: { flexDirection: 'row', paddingTop: 2 },
   underRibbon: { marginRight: RIBBON_CLEARANCE - SPACING.tiny },
   labelButton: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 3 },
   label: { flexShrink: 0, paddingHorizontal: SPACING.tiny, paddingTop: 2 },

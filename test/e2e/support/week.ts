@@ -44,12 +44,15 @@ export async function swipePages(page, shares) {
   await page.mouse.up();
 }
 
-/** The rotation in degrees of each visible page that does not lie flat. */
+/** The rotation in degrees of each visible page that does not lie flat; negative for a second page. */
 export function getTurningAngles(page) {
   return page.getByTestId('page').evaluateAll((pages) =>
     pages
       .filter(({ style }) => style.opacity !== '0')
-      .map(({ style }) => Number(/rotate.\((.+)deg/.exec(style.transform)?.[1] ?? 0))
+      .map(({ style }) => {
+        const [, axis, angle = 0] = /rotate(.)\((.+)deg/.exec(style.transform) ?? [];
+        return axis === 'X' ? -angle : +angle;
+      })
       .filter(Boolean),
   );
 }
