@@ -1,17 +1,17 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ServicesContext, type Services } from '@/services/Services';
 
-import { AppNavigator } from './navigation/AppNavigator';
-import { createQueryClient } from './shell/createQueryClient';
-import { loadStartupData } from './shell/loadStartupData';
-import { LocalizationProvider } from './shell/LocalizationProvider';
-import { ThemeProvider } from './shell/ThemeProvider';
+import { createQueryClient } from './createQueryClient';
+import { loadStartupData } from './loadStartupData';
+import { LocalizationProvider } from './LocalizationProvider';
+import { ThemeProvider } from './ThemeProvider';
 
-export function AppRoot({ services }: { services: Services }) {
+/** Renders `children` once the startup data is loaded. */
+export function AppProviders({ services, children }: { services: Services; children: ReactNode }) {
   const [queryClient] = useState(createQueryClient);
   const [isLoaded, setIsLoaded] = useState(false);
 
@@ -26,9 +26,7 @@ export function AppRoot({ services }: { services: Services }) {
           <QueryClientProvider client={queryClient}>
             {isLoaded && (
               <LocalizationProvider>
-                <ThemeProvider>
-                  <AppNavigator />
-                </ThemeProvider>
+                <ThemeProvider>{children}</ThemeProvider>
               </LocalizationProvider>
             )}
           </QueryClientProvider>
