@@ -47,9 +47,21 @@ export async function createPreviewCalendar(context: PreviewContext) {
     loadEventTable(context),
     get<DevCalendar[]>(calendarsKey, systemStore),
   ]);
+  // IndexedDB queues a read behind the pending writes to the same store.
+  const waitForCommit = () => get(calendarsKey, systemStore).then(() => undefined);
+
+  /** The result applies `applyChange` synchronously, and resolves once a reload would keep it. */
+  function addCommit<Arguments extends unknown[]>(applyChange: (...args: Arguments) => void) {
+    return (...args: Arguments) => {
+      applyChange(...args);
+      return waitForCommit();
+    };
+  }
+
   const fake = createFakeCalendar({
     ...tableOptions,
     platform,
+    waitForCommit,
     permission: permissions.calendar,
     calendars: storedCalendars ?? scenario.calendars,
     onCalendarsChange: (calendars) => void set(calendarsKey, calendars, systemStore),
@@ -60,10 +72,10 @@ export async function createPreviewCalendar(context: PreviewContext) {
     getEvents: fake.getEvents,
     failNextWrite: fake.failNextWrite,
     failNextRead: fake.failNextRead,
-    addExternalEvent: fake.addExternalEvent,
-    updateExternalEvent: fake.updateExternalEvent,
-    deleteExternalEvent: fake.deleteExternalEvent,
-    setCalendars: fake.setCalendars,
+    addExternalEvent: addCommit(fake.addExternalEvent),
+    updateExternalEvent: addCommit(fake.updateExternalEvent),
+    deleteExternalEvent: addCommit(fake.deleteExternalEvent),
+    setCalendars: addCommit(fake.setCalendars),
     setCalendarLatency: fake.setLatency,
     /** Makes each module call reject with the probability `rate`, from 0 to 1. */
     setCalendarFailureRate: (rate: number, seed = 1) => {

@@ -12,10 +12,10 @@ for (const platform of PLATFORMS) {
   test(`the preview's ${platform} events survive a reload`, async ({ page }) => {
     await openApp(page, { platform, events: [DENTIST, { ...DENTIST, id: 'obsolete' }] });
     await page.evaluate(
-      (event) => {
-        devControls.updateExternalEvent('dentist', { title: 'Orthodontist' });
-        devControls.deleteExternalEvent('obsolete');
-        devControls.addExternalEvent(event);
+      async (event) => {
+        await devControls.updateExternalEvent('dentist', { title: 'Orthodontist' });
+        await devControls.deleteExternalEvent('obsolete');
+        await devControls.addExternalEvent(event);
       },
       { ...DENTIST, id: 'trip', allDay: true, startDate: '2027-04-03', endDate: '2027-04-04' },
     );

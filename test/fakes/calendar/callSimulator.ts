@@ -1,12 +1,12 @@
 import type { FakePermission } from '../fakePermission';
 
-export interface NativeCall {
+interface NativeCall {
   name: string;
   kind: 'read' | 'write';
 }
 
 /** `ignore` resolves a delete without effect. `rejectAfterEffect` applies a write, then rejects. */
-export type Fault = 'reject' | 'ignore' | 'rejectAfterEffect';
+type Fault = 'reject' | 'ignore' | 'rejectAfterEffect';
 
 export type CallSimulator = ReturnType<typeof createCallSimulator>;
 
@@ -15,7 +15,11 @@ export function createNativeError(code: string, message: string): Error {
 }
 
 /** Adds latency, the permission check, injected faults and statistics to the fake's calls. */
-export function createCallSimulator(permission: FakePermission, permissionErrorCode: string) {
+export function createCallSimulator(
+  permission: FakePermission,
+  permissionErrorCode: string,
+  waitForCommit?: () => Promise<unknown>,
+) {
   const failsNextCall = { read: false, write: false };
   const statistics = { read: 0, write: 0, maxConcurrency: 0 };
   let selectFault: ((call: NativeCall) => Fault | undefined) | undefined;
@@ -46,6 +50,7 @@ export function createCallSimulator(permission: FakePermission, permissionErrorC
     } finally {
       moduleTimeMs += performance.now() - startTimeMs;
       activeCallCount -= 1;
+      if (call.kind === 'write') await waitForCommit?.();
     }
   }
 

@@ -22,6 +22,8 @@ interface FakeCalendarOptions extends EventTableOptions {
   /** Android only: the digit zero of the device's locale. */
   zeroDigit?: string;
   onCalendarsChange?: (calendars: DevCalendar[]) => void;
+  /** A write call settles only after this promise. */
+  waitForCommit?: () => Promise<unknown>;
 }
 
 /** An in-memory expo-calendar and calendar-observer with the hazards of `options.platform`. */
@@ -32,6 +34,7 @@ export function createFakeCalendar(options: FakeCalendarOptions) {
   const { runRead, runWrite, controls } = createCallSimulator(
     permission,
     PERMISSION_ERROR_CODES[platform],
+    options.waitForCommit,
   );
   const table = createEventTable({
     ...options,
