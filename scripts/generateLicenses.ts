@@ -8,9 +8,10 @@ import { BUNDLE_PLATFORMS, findPackageDirectories, readBundleSources } from './b
 
 const OUTPUT_PATH = 'assets/data/licenses.json';
 
-/** Joins the lines within each paragraph, so that the text wraps at the screen's width. */
+/** Removes horizontal rules and line breaks within paragraphs, so that the text fits any width. */
 function unwrapParagraphs(text: string): string {
   return text
+    .replace(/^[-=]{4,}\s*$/gm, '')
     .trim()
     .split(/\n\s*\n/)
     .map((paragraph) => paragraph.replace(/\s+/g, ' ').trim())

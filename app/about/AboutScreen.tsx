@@ -16,8 +16,9 @@ import { SPACING } from '@/constants/layout';
 import { SCHOOL_HOLIDAY_LINKS } from '@/constants/schoolHolidaySource';
 import packageManifest from '@/package.json';
 
-import { LicenseList, loadLicenseNotices } from './LicenseList';
+import { LicenseList } from './LicenseList';
 import { LinkedText, type WebLink } from './LinkedText';
+import { loadPackageLicenses } from './loadPackageLicenses';
 
 const TOPIC_LINKS = {
   storage: [],
@@ -46,7 +47,7 @@ function TopicCard({ topic }: { topic: keyof typeof TOPIC_LINKS }) {
 export function AboutScreen({ navigation }: StackScreenProps<'About'>) {
   const { t } = useTranslation();
   const [isLicenseListOpen, setIsLicenseListOpen] = useState(false);
-  const packageCount = loadLicenseNotices().flatMap(({ packageNames }) => packageNames).length;
+  const packageCount = loadPackageLicenses().length;
   return (
     <Screen
       title={t('about.title')}

@@ -10,27 +10,25 @@ import { RowList } from '@/components/ui/RowList';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollColumn } from '@/components/ui/ScrollColumn';
 import { Sheet } from '@/components/ui/Sheet';
-import type { LicenseNotice } from '@/domain/LicenseNotice';
 
-export function loadLicenseNotices(): LicenseNotice[] {
-  return require('@/assets/data/licenses.json') as LicenseNotice[];
-}
+import { loadPackageLicenses, type PackageLicense } from './loadPackageLicenses';
 
 /** A full-screen list of the bundled packages. A row opens its licence text. */
 export function LicenseList({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
-  const [openNotice, setOpenNotice] = useState<LicenseNotice>();
+  const [packageLicenses] = useState(loadPackageLicenses);
+  const [openNotice, setOpenNotice] = useState<PackageLicense>();
   const closeNotice = () => setOpenNotice(undefined);
   return (
     <>
       <Overlay label={t('about.libraries')} onDismiss={onClose} testID="license-list">
         <Screen title={t('about.libraries')} footer={<ActionBar onBack={onClose} />}>
           <RowList
-            data={loadLicenseNotices()}
+            data={packageLicenses}
             renderItem={({ item: notice }) => (
               <SelectRow
                 label={notice.license}
-                value={notice.packageNames.join(', ')}
+                value={notice.packageName}
                 icon="chevron-right"
                 onPress={() => setOpenNotice(notice)}
               />

@@ -5,7 +5,6 @@ import { Section } from '@/components/common/Section';
 import { SelectRow } from '@/components/common/SelectRow';
 import { SwitchRow } from '@/components/common/SwitchRow';
 import { useFormatters } from '@/components/useFormatters';
-import { getRegionLabel } from '@/domain/schoolHolidays';
 import { updateSettings, useSettings } from '@/stores/settings';
 
 import { SchoolRegionList } from './SchoolRegionList';
@@ -29,7 +28,8 @@ export function SchoolHolidaySettings() {
       />
       <SelectRow
         label={t('schoolHolidays.region')}
-        value={region ? getRegionLabel(region, language) : t('schoolHolidays.chooseRegion')}
+        value={region?.name[language] ?? t('schoolHolidays.chooseRegion')}
+        hint={region?.qualifier?.[language]}
         onPress={openList}
         testID="school-region-button"
       />

@@ -68,6 +68,7 @@ export function SchoolHolidaysScreen() {
     const lines = [
       region.qualifier && t('schoolHolidays.qualifier', { qualifier: region.qualifier[language] }),
       !region.completeYears.includes(year) && t('schoolHolidays.partialYear'),
+      region.countryCode === 'CH' && t('schoolHolidays.swissSportsHolidays'),
     ].filter(Boolean);
     return lines.length > 0 && <Banner kind="info" message={lines.join('\n')} />;
   }

@@ -25,7 +25,7 @@ export function SchoolRegionList({ onClose }: { onClose: () => void }) {
   );
   return (
     <OptionList
-      title={t('schoolHolidays.region')}
+      title={t('schoolHolidays.chooseRegion')}
       subtitle={t('schoolHolidays.title')}
       options={options}
       selectedValue={selectedCode}

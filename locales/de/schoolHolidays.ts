@@ -12,8 +12,9 @@ export const schoolHolidays: Translation<typeof english> = {
   coverage: 'Die Termine für {{region}} reichen von {{firstYear}} bis zum {{lastDate}}.',
   partialYear: 'Dieses Jahr ist nur teilweise erfasst. Einige Ferien fehlen.',
   qualifier: 'Gilt für: {{qualifier}}',
+  swissSportsHolidays: 'Sportferien fehlen, wo jede Gemeinde sie selbst festlegt.',
   localDays:
-    'Freie Tage, die eine Schule oder Gemeinde selbst festlegt, etwa die meisten Schweizer Sportferien, sind nicht enthalten. Frag bei der Schule nach, bevor du eine Reise buchst.',
+    'Freie Tage, die eine Schule oder Gemeinde selbst festlegt, sind nicht enthalten. Frag bei der Schule nach, bevor du eine Reise buchst.',
   statuses: { provisional: 'vorläufig', recommended: 'empfohlen' },
   statusDescriptions: {
     provisional: 'Dieser Termin ist vorläufig.',

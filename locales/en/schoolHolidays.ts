@@ -9,8 +9,9 @@ export const schoolHolidays = {
   coverage: 'The dates for {{region}} run from {{firstYear}} to {{lastDate}}.',
   partialYear: 'This year is only partly covered. Some school holidays are missing.',
   qualifier: 'Dates for: {{qualifier}}',
+  swissSportsHolidays: 'Sports holidays are missing where each municipality sets its own.',
   localDays:
-    'Days that a school or municipality sets itself, such as most Swiss sports holidays, are not included. Check with the school before you book a trip.',
+    'Days that a school or municipality sets itself are not included. Check with the school before you book a trip.',
   statuses: { provisional: 'provisional', recommended: 'recommended' },
   statusDescriptions: {
     provisional: 'These dates are provisional.',
