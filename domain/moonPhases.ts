@@ -5,7 +5,7 @@ import { DAY_MS, getUtcMidnightMs, MINUTE_MS, toLocalDate, type DateRange } from
 
 type MoonMethod = 'exact' | 'average';
 
-export interface MoonPhaseOccurrence extends MoonPhaseAnnotation {
+interface MoonPhaseOccurrence extends MoonPhaseAnnotation {
   instantMs: number;
 }
 
