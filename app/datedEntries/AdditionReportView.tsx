@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppButton } from '@/components/common/AppButton';
 import { AppText } from '@/components/common/AppText';
@@ -46,10 +46,10 @@ export function AdditionReportView({
   useAnnouncement(isSuccess ? message : undefined);
 
   return (
-    <ScrollColumn>
-      <View style={styles.message} testID="addition-report">
+    <>
+      <ScrollColumn tabIndex={0} contentContainerStyle={styles.message} testID="addition-report">
         {isSuccess ? <AppText>{message}</AppText> : <Banner kind="error" message={message} />}
-      </View>
+      </ScrollColumn>
       {!isSuccess && (
         <AppButton
           label={t('common.retry')}
@@ -67,7 +67,7 @@ export function AdditionReportView({
         onPress={onClose}
         testID="dismiss-button"
       />
-    </ScrollColumn>
+    </>
   );
 }
 

@@ -6,7 +6,7 @@ import { SPACING } from '@/constants/layout';
 import type { DatedEntry } from '@/domain/datedEntry';
 
 import { DatedEntryRow } from './DatedEntryRow';
-import { useIsCompact } from './useIsCompact';
+import { useWidthClass } from './useWidthClass';
 
 export interface DatedEntryListProps<Entry> {
   year: number;
@@ -29,7 +29,7 @@ export function DatedEntryList<Entry extends DatedEntry>({
   attribution,
 }: DatedEntryListProps<Entry> & { nextIndex: number }) {
   // Large text leaves room for neither a fixed notice nor the entry before the next one.
-  const isCompact = useIsCompact();
+  const isCompact = useWidthClass() === 'compact';
   const initialIndex = isCompact ? nextIndex : nextIndex - 1;
   const scrollViewRef = useRef<ScrollView>(null);
   const hasScrolledRef = useRef(false);

@@ -8,6 +8,8 @@ import type { DatedEntry } from '@/domain/datedEntry';
 import { countDaysBetween, getDateParts, type LocalDate } from '@/domain/localDate';
 import { useToday } from '@/stores/clock';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 interface DatedEntryRowProps {
   entry: DatedEntry;
   /** The year of the list. A date outside it is shown with its year. */
@@ -26,7 +28,8 @@ export function DatedEntryRow({ entry, year, isNext, glyph }: DatedEntryRowProps
 
   function formatShortDate(date: LocalDate): string {
     const dateYear = getDateParts(date).year;
-    return formatDate(date, 'short') + (dateYear === year ? '' : ` ${dateYear}`);
+    const dateText = formatDate(date, 'short').replace(/ /g, NO_BREAK_SPACE);
+    return dateYear === year ? dateText : `${dateText} ${dateYear}`;
   }
 
   function getDateText(): string {

@@ -11,7 +11,7 @@ import { useToday } from '@/stores/clock';
 
 import { DatedEntryList, type DatedEntryListProps } from './DatedEntryList';
 import { ExportBar } from './ExportBar';
-import { useIsCompact } from './useIsCompact';
+import { useWidthClass } from './useWidthClass';
 import { YearStepper } from './YearStepper';
 
 interface DatedEntryScreenProps<Entry> extends DatedEntryListProps<Entry> {
@@ -38,7 +38,8 @@ export function DatedEntryScreen<Entry extends DatedEntry>({
 }: DatedEntryScreenProps<Entry>) {
   const { t } = useTranslation();
   const { language, formatDate, formatCountdown } = useFormatters();
-  const isCompact = useIsCompact();
+  const widthClass = useWidthClass();
+  const isCompact = widthClass === 'compact';
   const today = useToday();
   const { year, entries } = listProps;
   const nextIndex = findNextEntryIndex(entries, year, today);
@@ -67,7 +68,7 @@ export function DatedEntryScreen<Entry extends DatedEntry>({
         {regionButton && (
           <AppButton
             {...regionButton}
-            icon="map-marker-outline"
+            icon={widthClass === 'narrow' ? undefined : 'map-marker-outline'}
             isIconOnly={isCompact}
             isFlexible={!isCompact}
             testID="region-button"

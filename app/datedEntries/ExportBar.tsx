@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,7 +10,7 @@ import { useServices } from '@/services/Services';
 import { showMessage } from '@/stores/snackbar';
 
 import { AddToCalendarSheet } from './AddToCalendarSheet';
-import { useIsCompact } from './useIsCompact';
+import { useWidthClass } from './useWidthClass';
 
 interface ExportBarProps {
   /** Names the exported list, such as "Holidays 2027 · Germany". */
@@ -22,7 +23,9 @@ interface ExportBarProps {
 export function ExportBar({ listName, year, entryExport }: ExportBarProps) {
   const { t } = useTranslation();
   const { mailer } = useServices();
-  const isCompact = useIsCompact();
+  const isFocused = useIsFocused();
+  const widthClass = useWidthClass();
+  const isCompact = widthClass === 'compact';
   // A snapshot, so that a refresh of the list does not change a run that has started.
   const [sheetExport, setSheetExport] = useState<EntryExport>();
 
@@ -42,7 +45,7 @@ export function ExportBar({ listName, year, entryExport }: ExportBarProps) {
   return (
     <ActionBar>
       <AppButton
-        icon="calendar-plus"
+        icon={widthClass === 'narrow' ? undefined : 'calendar-plus'}
         label={t('datedEntries.addButton')}
         isIconOnly={isCompact}
         isFlexible={!isCompact}
@@ -51,13 +54,14 @@ export function ExportBar({ listName, year, entryExport }: ExportBarProps) {
         testID="add-to-calendar-button"
       />
       <AppButton
-        icon={isCompact ? undefined : 'email-outline'}
+        icon={widthClass === 'regular' ? 'email-outline' : undefined}
         label={t('datedEntries.sendButton')}
         variant="filled"
         isFlexible
         isDisabled={!entryExport}
         onPress={sendFile}
-        testID="send-ical-button"
+        // Three tabs have this button, and inactive tabs stay mounted.
+        testID={isFocused ? 'send-ical-button' : undefined}
       />
       {sheetExport && (
         <AddToCalendarSheet

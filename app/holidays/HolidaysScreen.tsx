@@ -16,6 +16,9 @@ import { getHolidaysQuery } from './holidayQueries';
 import { HolidayRegionList } from './HolidayRegionList';
 import { useHolidayRegion } from './holidayRegions';
 
+/** Above this length the region button omits the country. */
+const MAX_FULL_LABEL_LENGTH = 22;
+
 export function HolidaysScreen() {
   const { t } = useTranslation();
   const { language } = useFormatters();
@@ -83,7 +86,13 @@ export function HolidaysScreen() {
     );
   }
 
-  const regionNames = [country, subdivision].flatMap((region) => region?.names[language] ?? []);
+  function getRegionLabel(): string {
+    if (!country) return t('holidays.regionLists.countries');
+    if (!subdivision) return country.names[language];
+    const fullLabel = `${country.names[language]} · ${subdivision.names[language]}`;
+    return fullLabel.length <= MAX_FULL_LABEL_LENGTH ? fullLabel : subdivision.names[language];
+  }
+
   const hidesRegionalHolidays =
     !subdivision &&
     !!country?.subdivisions.some(({ code }) =>
@@ -96,10 +105,7 @@ export function HolidaysScreen() {
         title={t('holidays.title')}
         year={year}
         onChangeYear={setYear}
-        regionButton={{
-          label: regionNames.join(' · ') || t('holidays.regionLists.countries'),
-          onPress: openRegionList,
-        }}
+        regionButton={{ label: getRegionLabel(), onPress: openRegionList }}
         entries={entries}
         stateView={renderStateView()}
         attribution={

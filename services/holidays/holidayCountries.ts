@@ -2,7 +2,7 @@ import type { HolidayCountry } from '@/domain/holidayRegion';
 
 /** The countries that the provider covers. The first call evaluates the bundled table. */
 export function getHolidayCountries(): readonly HolidayCountry[] {
-  // eslint-disable-next-line @typescript-eslint/no-require-imports -- An import is evaluated at launch.
+  // An `import` would be evaluated at launch.
   return require('@/assets/data/holidayRegions.json') as HolidayCountry[];
 }
 

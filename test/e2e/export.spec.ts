@@ -66,7 +66,7 @@ for (const platform of PLATFORMS) {
   test(`adds the missing holidays with progress and undoes that on ${platform}`, async ({
     page,
   }) => {
-    await openHolidays(page, { platform, events: [NEW_YEAR_EVENT], latencyMs: 80 });
+    await openHolidays(page, { platform, events: [NEW_YEAR_EVENT], latencyMs: 50 });
     await addToFamilyCalendar(page);
     await expect(page.getByRole('progressbar')).toContainText(/Adding \d+ of 11/);
     await expect(page.getByTestId('addition-report')).toHaveText(
