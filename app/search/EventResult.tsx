@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { openWeek } from '@/app/navigation/routes';
@@ -7,7 +8,6 @@ import { Icon } from '@/components/common/Icon';
 import { useFormatters } from '@/components/useFormatters';
 import type { CalendarEvent, DeviceCalendar } from '@/domain/calendarEvent';
 import type { LocalDate } from '@/domain/localDate';
-import { getSearchExcerpt } from '@/domain/searchExcerpt';
 
 import { ResultCard } from './ResultCard';
 
@@ -16,13 +16,19 @@ interface EventResultProps {
   /** The date under which the event is listed. */
   date: LocalDate;
   calendar?: DeviceCalendar;
-  query: string;
+  /** The part of the event's notes that matches the query. */
+  excerpt: string;
 }
 
-export function EventResult({ event, date, calendar, query }: EventResultProps) {
+export const EventResult = memo(function EventResult({
+  event,
+  date,
+  calendar,
+  excerpt,
+}: EventResultProps) {
   const { t } = useTranslation();
   const formatters = useFormatters();
-  const { title, location, notes, timing } = event;
+  const { title, location, timing } = event;
   const timingText =
     timing.kind === 'allDay' && timing.startDate !== timing.endDate
       ? [timing.startDate, timing.endDate]
@@ -33,13 +39,10 @@ export function EventResult({ event, date, calendar, query }: EventResultProps) 
     <ResultCard
       marker={calendar && <ColorDot color={calendar.color} size={10} />}
       title={title || t('common.noTitle')}
-      details={[
-        [timingText, calendar?.title, location].filter(Boolean).join(' · '),
-        getSearchExcerpt(notes, query, `${title}\n${location}`),
-      ]}
+      details={[[timingText, calendar?.title, location].filter(Boolean).join(' · '), excerpt]}
       glyph={event.seriesRole !== 'none' && <Icon name="repeat" size={16} tone="textSecondary" />}
       accessibilityHint={formatters.formatDate(date, 'long')}
       onPress={() => openWeek(date, event.key)}
     />
   );
-}
+});

@@ -13,6 +13,7 @@ import { useScrollReset } from '@/components/useScrollReset';
 import { SPACING } from '@/constants/layout';
 import type { DateGroup } from '@/domain/eventSearch';
 import type { Note } from '@/domain/note';
+import { getSearchExcerpt } from '@/domain/searchExcerpt';
 import { useToday } from '@/stores/clock';
 
 import { EventResult } from './EventResult';
@@ -28,6 +29,8 @@ interface ResultListProps extends ScanNoticeProps {
 
 /** FlashList computes a layout for every row of its data, so rows are added as the user scrolls. */
 const PAGE_ROW_COUNT = 200;
+/** A keystroke can replace every mounted row, so few rows are mounted outside the viewport. */
+const DRAW_DISTANCE = 100;
 
 const getRowKey = (row: SearchRow) => row.key;
 const getRowKind = (row: SearchRow) => row.kind;
@@ -96,8 +99,10 @@ export const ResultList = memo(function ResultList({
         );
       }
       case 'event': {
-        const calendar = calendars?.find(({ id }) => id === row.event.calendarId);
-        return <EventResult event={row.event} date={row.date} calendar={calendar} query={query} />;
+        const { event, date } = row;
+        const calendar = calendars?.find(({ id }) => id === event.calendarId);
+        const excerpt = getSearchExcerpt(event.notes, query, `${event.title} ${event.location}`);
+        return <EventResult event={event} date={date} calendar={calendar} excerpt={excerpt} />;
       }
     }
   }
@@ -109,6 +114,7 @@ export const ResultList = memo(function ResultList({
       renderItem={renderRow}
       keyExtractor={getRowKey}
       getItemType={getRowKind}
+      drawDistance={DRAW_DISTANCE}
       onEndReached={appendPage}
       onEndReachedThreshold={3}
       ListHeaderComponent={<ScanNotice onRetry={onRetry} />}

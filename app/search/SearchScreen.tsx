@@ -5,7 +5,6 @@ import { View } from 'react-native';
 import type { StackScreenProps } from '@/app/navigation/routes';
 import { usePermission } from '@/app/permissions/usePermission';
 import { AppButton } from '@/components/common/AppButton';
-import { SearchField } from '@/components/common/SearchField';
 import { useSharedStyles } from '@/components/theme/sharedStyles';
 import { ActionBar } from '@/components/ui/ActionBar';
 import { Screen } from '@/components/ui/Screen';
@@ -18,6 +17,7 @@ import { filterNotes } from '@/domain/noteSearch';
 import { useToday } from '@/stores/clock';
 import { useNotes } from '@/stores/notes';
 
+import { QueryField } from './QueryField';
 import { ResultList } from './ResultList';
 import { ScanNotice } from './ScanNotice';
 import { ScanProgress } from './ScanProgress';
@@ -32,11 +32,10 @@ export function SearchScreen({ navigation }: StackScreenProps<'Search'>) {
   const today = useToday();
   const isGranted = usePermission('calendar').status === 'granted';
   const notesById = useDeferredValue(useNotes((state) => state.notesById));
-  const [inputText, setInputText] = useState('');
+  const [query, setQuery] = useState('');
   const [firstOffset, setFirstOffset] = useState(-MONTHS_PER_YEAR);
   const [lastOffset, setLastOffset] = useState(MONTHS_PER_YEAR);
   const scan = useEventScan({ firstOffset, lastOffset });
-  const query = useDeferredValue(inputText.trim());
 
   const eventGroups = useMemo(
     () => (query ? findEvents(scan.entries, query, today) : []),
@@ -84,12 +83,7 @@ export function SearchScreen({ navigation }: StackScreenProps<'Search'>) {
             </ActionBar>
           )}
           <ActionBar onBack={() => navigation.goBack()}>
-            <SearchField
-              autoFocus
-              query={inputText}
-              onChangeQuery={setInputText}
-              testID="search-input"
-            />
+            <QueryField onChangeQuery={setQuery} />
           </ActionBar>
         </>
       }
