@@ -26,6 +26,8 @@ export function CalendarsScreen({ navigation }: StackScreenProps<'Calendars'>) {
   const checkedIds = calendars
     .map(({ id }) => id)
     .filter((id) => overrides[id] ?? savedIds.includes(id));
+  // The last checked calendar was deleted from the device, so the saved selection applies again.
+  if (checkedIds.length === 0 && Object.keys(overrides).length > 0) setOverrides({});
   const hasCalendars = isGranted && calendars.length > 0;
 
   function toggleCalendar(calendarId: string) {
