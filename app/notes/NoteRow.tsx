@@ -60,7 +60,13 @@ const useStyles = createStylesHook((theme) => ({
     alignItems: 'center',
     columnGap: SPACING.medium,
   },
-  title: { flexGrow: 1, flexShrink: 1, flexBasis: 140 * theme.fontScale, textAlign: 'left' },
+  title: {
+    minWidth: 0,
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 140 * theme.fontScale,
+    textAlign: 'left',
+  },
   preview: { textAlign: 'left' },
   footer: { paddingTop: 2 },
 }));

@@ -7,6 +7,7 @@ import { AppButton } from '@/components/common/AppButton';
 import { SearchField } from '@/components/common/SearchField';
 import { ActionBar } from '@/components/ui/ActionBar';
 import { Screen } from '@/components/ui/Screen';
+import { ScrollColumn } from '@/components/ui/ScrollColumn';
 import { StateView } from '@/components/ui/StateView';
 import { filterNotes } from '@/domain/noteSearch';
 import { useServices } from '@/services/Services';
@@ -99,11 +100,16 @@ export function NotesScreen() {
         </ActionBar>
       }
     >
-      <WriteFailureBanner />
-      {!hasLoadFailed && <LoadFailureBanner />}
+      <ScrollColumn style={styles.banners}>
+        <WriteFailureBanner />
+        {!hasLoadFailed && <LoadFailureBanner />}
+      </ScrollColumn>
       {renderContent()}
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ addButton: { minWidth: 64 } });
+const styles = StyleSheet.create({
+  banners: { flexGrow: 0, maxHeight: '50%' },
+  addButton: { minWidth: 64 },
+});

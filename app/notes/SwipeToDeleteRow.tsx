@@ -33,7 +33,7 @@ export function SwipeToDeleteRow({
   const sharedStyles = useSharedStyles();
   const styles = useStyles();
   const swipeableRef = useRef<SwipeableMethods>(null);
-  // A pan with a mouse also ends in `onPress`.
+  // A pan with a mouse also ends in `onPress`, possibly just after `onSwipeableClose`.
   const isSwipingRef = useRef(false);
 
   function resetSwipe() {
@@ -56,7 +56,7 @@ export function SwipeToDeleteRow({
         </View>
       )}
       onSwipeableOpenStartDrag={() => (isSwipingRef.current = true)}
-      onSwipeableClose={() => (isSwipingRef.current = false)}
+      onSwipeableClose={() => requestAnimationFrame(() => (isSwipingRef.current = false))}
       onSwipeableOpen={() => {
         onDelete();
         requestAnimationFrame(resetSwipe);

@@ -7,7 +7,7 @@ export const notes: Translation<typeof english> = {
   noteCount_other: '{{count}} Notizen auf diesem Gerät',
   matchCount: '{{matchCount}} von {{totalCount}} gefunden',
   add: 'Neue Notiz',
-  search: 'Notiz suchen',
+  search: 'Suchen',
   empty: 'Noch keine Notizen',
   emptyDetail:
     'Halte Listen und Ideen fest. Eine Notiz mit Datum erscheint an diesem Tag in deiner Woche.',
@@ -16,7 +16,7 @@ export const notes: Translation<typeof english> = {
   tooLong: 'Zu lang',
   deleted: '„{{title}}“ gelöscht',
   editor: {
-    title: 'Notiz bearbeiten',
+    title: 'Notiz',
     autosave: 'Speichert beim Schreiben',
     unsaved: 'Nicht gespeichert',
     deletedWhenBlank: 'Eine leere Notiz wird beim Verlassen gelöscht',
@@ -63,7 +63,7 @@ export const notes: Translation<typeof english> = {
     confirmIncomplete: 'Die übrigen sichern',
   },
   restore: {
-    action: 'Notizen wiederherstellen',
+    action: 'Sicherung laden',
     successTitle: 'Sicherung wiederhergestellt',
     unsavedTitle: 'Sicherung gelesen, aber nicht gespeichert',
     failureTitle: 'Nichts wurde wiederhergestellt',

@@ -87,6 +87,14 @@ test.describe('list', () => {
     await expect(page.getByTestId('note-title-input')).toHaveValue('Packing');
   });
 
+  test('a swipe that returns to its start does not open the note', async ({ page }) => {
+    await openNotes(page);
+    await swipeLeft(getNoteRow(page, 'Packing'), 150, 0);
+    await page.clock.runFor(1_000);
+    await expect(page.getByTestId('note-editor')).toHaveCount(0);
+    await expect(getNoteRow(page, 'Packing')).toBeVisible();
+  });
+
   test('mounts few rows, keeps its position and shows a new note at the top', async ({ page }) => {
     const notes = Array.from({ length: 300 }, (_, index) => ({
       title: `N${index}.`,

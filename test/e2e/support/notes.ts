@@ -34,13 +34,14 @@ export async function getStoredNotes(page: Page): Promise<Note[]> {
     .sort((first, second) => first.title.localeCompare(second.title));
 }
 
-export async function swipeLeft(row: Locator, distance: number) {
+/** Drags through the points that lie `distances` to the left of the start. */
+export async function swipeLeft(row: Locator, ...distances: number[]) {
   const { mouse } = row.page();
   await row.hover();
   const box = (await row.boundingBox())!;
   const [startX, y] = [box.x + box.width - 20, box.y + box.height / 2];
   await mouse.move(startX, y);
   await mouse.down();
-  await mouse.move(startX - distance, y, { steps: 12 });
+  for (const distance of distances) await mouse.move(startX - distance, y, { steps: 12 });
   await mouse.up();
 }
