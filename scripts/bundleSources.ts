@@ -17,12 +17,12 @@ export function readBundleSources(platform: string): string[] {
     });
 }
 
-/** Maps the name of each package in `sources` to its directory. */
-export function findPackageDirectories(sources: string[]): Map<string, string> {
-  const directoriesByName = new Map<string, string>();
+/** Maps each package directory in `sources` to its name. Two versions can share a name. */
+export function findPackageNames(sources: string[]): Map<string, string> {
+  const namesByDirectory = new Map<string, string>();
   for (const source of sources) {
     const [, directory, name] = PACKAGE_PATTERN.exec(source) ?? [];
-    if (directory && name) directoriesByName.set(name, directory);
+    if (directory && name) namesByDirectory.set(directory, name);
   }
-  return directoriesByName;
+  return namesByDirectory;
 }

@@ -1,6 +1,6 @@
 import licenseNotices from '@/assets/data/licenses.json';
 
-import { BUNDLE_PLATFORMS, findPackageDirectories, readBundleSources } from './bundleSources';
+import { BUNDLE_PLATFORMS, findPackageNames, readBundleSources } from './bundleSources';
 
 const ROOT_COMPONENT_SOURCE = '/app/AppRoot.tsx';
 const TOOLING_SOURCE_PATTERN =
@@ -20,7 +20,7 @@ for (const platform of BUNDLE_PLATFORMS) {
       `The ${platform} bundle contains tooling modules: ${toolingSources.join(', ')}`,
     );
   }
-  const uncreditedPackageNames = [...findPackageDirectories(sources).keys()].filter(
+  const uncreditedPackageNames = [...findPackageNames(sources).values()].filter(
     (name) => !creditedPackageNames.includes(name),
   );
   if (uncreditedPackageNames.length > 0) {

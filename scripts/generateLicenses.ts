@@ -4,7 +4,7 @@ import path from 'node:path';
 import type { LicenseNotice } from '@/domain/LicenseNotice';
 import packageManifest from '@/package.json';
 
-import { BUNDLE_PLATFORMS, findPackageDirectories, readBundleSources } from './bundleSources';
+import { BUNDLE_PLATFORMS, findPackageNames, readBundleSources } from './bundleSources';
 
 const OUTPUT_PATH = 'assets/data/licenses.json';
 
@@ -35,16 +35,16 @@ function readLicense(directory: string): Omit<LicenseNotice, 'packageNames'> {
 const directSources = Object.keys(packageManifest.dependencies).map(
   (name) => `/node_modules/${name}/`,
 );
-const packageDirectories = findPackageDirectories([
+const namesByDirectory = findPackageNames([
   ...BUNDLE_PLATFORMS.flatMap(readBundleSources),
   ...directSources,
 ]);
 
 const noticesByText = new Map<string, LicenseNotice>();
-for (const [name, directory] of [...packageDirectories].sort()) {
+for (const [directory, name] of [...namesByDirectory].sort()) {
   const { license, text } = readLicense(directory);
   const packageNames = [...(noticesByText.get(text)?.packageNames ?? []), name];
   noticesByText.set(text, { packageNames, license, text });
 }
 writeFileSync(OUTPUT_PATH, `${JSON.stringify([...noticesByText.values()], null, 2)}\n`);
-console.log(`${OUTPUT_PATH}: ${packageDirectories.size} packages`);
+console.log(`${OUTPUT_PATH}: ${namesByDirectory.size} packages`);
