@@ -10,6 +10,7 @@ import { Screen } from '@/components/ui/Screen';
 import { StateView } from '@/components/ui/StateView';
 import { useScrollReset } from '@/components/useScrollReset';
 import { SPACING } from '@/constants/layout';
+import { FILTERED_LIST_PROPS } from '@/constants/lists';
 import { listUpcomingBirthdays, type UpcomingBirthday } from '@/domain/birthdayOccurrences';
 import { createSearchPredicate } from '@/domain/searchText';
 import { useBirthdays } from '@/stores/birthdays';
@@ -76,6 +77,7 @@ export function BirthdaysScreen() {
     }
     return (
       <RowList
+        {...FILTERED_LIST_PROPS}
         ref={listRef}
         data={rows}
         renderItem={renderRow}

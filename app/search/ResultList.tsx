@@ -11,6 +11,7 @@ import { RowList } from '@/components/ui/RowList';
 import { useFormatters } from '@/components/useFormatters';
 import { useScrollReset } from '@/components/useScrollReset';
 import { SPACING } from '@/constants/layout';
+import { FILTERED_LIST_PROPS } from '@/constants/lists';
 import type { DateGroup } from '@/domain/eventSearch';
 import type { Note } from '@/domain/note';
 import { getSearchExcerpt } from '@/domain/searchExcerpt';
@@ -29,8 +30,6 @@ interface ResultListProps extends ScanNoticeProps {
 
 /** FlashList computes a layout for every row of its data, so rows are added as the user scrolls. */
 const PAGE_ROW_COUNT = 200;
-/** A keystroke can replace every mounted row, so few rows are mounted outside the viewport. */
-const DRAW_DISTANCE = 100;
 
 const getRowKey = (row: SearchRow) => row.key;
 const getRowKind = (row: SearchRow) => row.kind;
@@ -109,12 +108,12 @@ export const ResultList = memo(function ResultList({
 
   return (
     <RowList
+      {...FILTERED_LIST_PROPS}
       ref={listRef}
       data={rows}
       renderItem={renderRow}
       keyExtractor={getRowKey}
       getItemType={getRowKind}
-      drawDistance={DRAW_DISTANCE}
       onEndReached={appendPage}
       onEndReachedThreshold={3}
       ListHeaderComponent={<ScanNotice onRetry={onRetry} />}

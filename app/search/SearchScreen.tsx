@@ -1,8 +1,9 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { StackScreenProps } from '@/app/navigation/routes';
+import { useListedNotes } from '@/app/notes/useListedNotes';
 import { usePermission } from '@/app/permissions/usePermission';
 import { AppButton } from '@/components/common/AppButton';
 import { useSharedStyles } from '@/components/theme/sharedStyles';
@@ -12,10 +13,8 @@ import { StateView } from '@/components/ui/StateView';
 import { useAnnouncement } from '@/components/useAnnouncement';
 import { useFormatters } from '@/components/useFormatters';
 import { findEvents, getMonthRange } from '@/domain/eventSearch';
-import { sortNotes } from '@/domain/note';
 import { filterNotes } from '@/domain/noteSearch';
 import { useToday } from '@/stores/clock';
-import { useNotes } from '@/stores/notes';
 
 import { QueryField } from './QueryField';
 import { ResultList } from './ResultList';
@@ -31,7 +30,7 @@ export function SearchScreen({ navigation }: StackScreenProps<'Search'>) {
   const sharedStyles = useSharedStyles();
   const today = useToday();
   const isGranted = usePermission('calendar').status === 'granted';
-  const notesById = useDeferredValue(useNotes((state) => state.notesById));
+  const sortedNotes = useListedNotes();
   const [query, setQuery] = useState('');
   const [firstOffset, setFirstOffset] = useState(-MONTHS_PER_YEAR);
   const [lastOffset, setLastOffset] = useState(MONTHS_PER_YEAR);
@@ -41,7 +40,6 @@ export function SearchScreen({ navigation }: StackScreenProps<'Search'>) {
     () => (query ? findEvents(scan.entries, query, today) : []),
     [scan.entries, query, today],
   );
-  const sortedNotes = useMemo(() => sortNotes(Object.values(notesById), 'updatedAt'), [notesById]);
   const notes = useMemo(() => (query ? filterNotes(sortedNotes, query) : []), [sortedNotes, query]);
 
   const isScanning = scan.pendingMonthCount > 0;
