@@ -4,7 +4,7 @@ import type { LocalDate } from '@/domain/localDate';
 
 import { useClock } from './clock';
 
-interface DisplayedWeekState {
+export interface DisplayedWeekState {
   /** A date in the displayed week. It stays displayed when the first weekday changes. */
   anchorDate: LocalDate;
   highlightedEventKey?: string;

@@ -4,9 +4,12 @@ import Svg, { Path } from 'react-native-svg';
 import { useSharedStyles } from '@/components/theme/sharedStyles';
 import { createStylesHook, useTheme } from '@/components/theme/theme';
 import { getWeekEnd } from '@/domain/week';
-import { useDisplayedWeek } from '@/stores/displayedWeek';
 
-import { showCurrentWeek, useCurrentWeekStart } from './data/displayedWeekStart';
+import {
+  showCurrentWeek,
+  useCurrentWeekStart,
+  useDeferredDisplayedWeek,
+} from './data/displayedWeekStart';
 import { useWeekView } from './WeekViewContext';
 
 const RIBBON_WIDTH = 18;
@@ -48,7 +51,7 @@ export function BookmarkTab() {
   const sharedStyles = useSharedStyles();
   const styles = useStyles();
   const currentWeekStart = useCurrentWeekStart();
-  const edge = useDisplayedWeek(({ anchorDate }) => {
+  const edge = useDeferredDisplayedWeek(({ anchorDate }) => {
     if (anchorDate < currentWeekStart) return layout.isLandscape ? 'right' : 'bottom';
     if (anchorDate > getWeekEnd(currentWeekStart)) return layout.isLandscape ? 'left' : 'top';
     return undefined;

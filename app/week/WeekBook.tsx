@@ -11,10 +11,9 @@ import { useSettings } from '@/stores/settings';
 
 import { BookmarkTab } from './Bookmark';
 import { useCalendarsById } from './data/useCalendarsById';
-import { PAGE_RADIUS } from './flip/Page';
 import { useMeasuredSize } from './useMeasuredSize';
 import type { WeekActions } from './useWeekActions';
-import { getWeekLayout } from './weekLayout';
+import { getWeekLayout, PAGE_RADIUS } from './weekLayout';
 import { WeekPager } from './WeekPager';
 import { WeekViewContext } from './WeekViewContext';
 

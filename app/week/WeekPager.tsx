@@ -1,55 +1,18 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { startTransition, useCallback, useEffect, useLayoutEffect, useState } from 'react';
+import { startTransition, useCallback, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
 import type { LocalDate } from '@/domain/localDate';
-import { addWeeks } from '@/domain/week';
 import { useServices } from '@/services/Services';
-import { useDisplayedWeek } from '@/stores/displayedWeek';
 import { useStartup } from '@/stores/startup';
 
-import {
-  getDisplayedWeekStart,
-  moveDisplayedWeek,
-  useDisplayedWeekStart,
-} from './data/displayedWeekStart';
+import { getDisplayedWeekStart, moveDisplayedWeek } from './data/displayedWeekStart';
 import { cacheWeeksAround } from './data/weekQueries';
 import { getWeekIndex } from './flip/flipGeometry';
-import { IsWeekDisplayedContext } from './flip/PageSlot';
-import { usePageFlip, type FlipState } from './flip/usePageFlip';
-import { WeekSpread } from './WeekSpread';
+import { usePageFlip } from './flip/usePageFlip';
+import { MountedWeeks } from './MountedWeeks';
 import { useWeekView } from './WeekViewContext';
-
-interface MountedWeeksProps {
-  /** The week whose neighbours are mounted. It changes only between flips. */
-  settledWeekStart?: LocalDate;
-  flipState: FlipState;
-  flipToWeek: (weekIndex: number) => void;
-}
-
-function MountedWeeks({ settledWeekStart, flipState, flipToWeek }: MountedWeeksProps) {
-  const weekStart = useDisplayedWeekStart();
-  const highlightedEventKey = useDisplayedWeek((state) => state.highlightedEventKey);
-  const [flip, setFlip] = useState({ origin: weekStart, target: weekStart });
-  if (flip.target !== weekStart) setFlip({ origin: flip.target, target: weekStart });
-  useLayoutEffect(() => flipToWeek(getWeekIndex(weekStart)), [flipToWeek, weekStart]);
-
-  const settledWeekStarts = settledWeekStart
-    ? [-1, 0, 1].map((weekOffset) => addWeeks(settledWeekStart, weekOffset))
-    : [];
-  return [...new Set([weekStart, flip.origin, ...settledWeekStarts])]
-    .sort()
-    .map((mountedWeekStart) => (
-      <IsWeekDisplayedContext key={mountedWeekStart} value={mountedWeekStart === weekStart}>
-        <WeekSpread
-          weekStart={mountedWeekStart}
-          flipState={flipState}
-          highlightedEventKey={mountedWeekStart === weekStart ? highlightedEventKey : undefined}
-        />
-      </IsWeekDisplayedContext>
-    ));
-}
 
 /** Mounts the neighbours of the displayed week between flips, so that a flip mounts nothing. */
 export function WeekPager() {

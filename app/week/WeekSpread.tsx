@@ -10,7 +10,6 @@ import { WeekSummary } from './cells/WeekSummary';
 import { useWeekModel } from './data/useWeekModel';
 import { getWeekIndex, getWeekOffset } from './flip/flipGeometry';
 import { Page } from './flip/Page';
-import { PageSlot } from './flip/PageSlot';
 import type { FlipState } from './flip/usePageFlip';
 import { useWeekView } from './WeekViewContext';
 
@@ -22,7 +21,7 @@ interface WeekSpreadProps {
   highlightedEventKey?: string;
 }
 
-/** The two pages of one week. A flip re-renders only their slots. */
+/** The two pages of one week. A flip re-renders only their surfaces. */
 export const WeekSpread = memo(function WeekSpread({
   weekStart,
   flipState: { transition, progress },
@@ -53,23 +52,29 @@ export const WeekSpread = memo(function WeekSpread({
 
   return (
     <>
-      <PageSlot side="first" weekIndex={weekIndex}>
-        <Page side="first" weekOffset={weekOffset} bookmark={!layout.isLandscape && ribbon}>
-          {cells.slice(0, CELLS_PER_PAGE)}
-        </Page>
-      </PageSlot>
-      <PageSlot side="second" weekIndex={weekIndex}>
-        <Page side="second" weekOffset={weekOffset} bookmark={layout.isLandscape && ribbon}>
-          {cells.slice(CELLS_PER_PAGE)}
-          <WeekSummary
-            weekStart={weekStart}
-            today={today}
-            isCurrentWeek={isCurrentWeek}
-            birthdays={birthdays}
-            isLoading={isLoading}
-          />
-        </Page>
-      </PageSlot>
+      <Page
+        side="first"
+        weekIndex={weekIndex}
+        weekOffset={weekOffset}
+        bookmark={!layout.isLandscape && ribbon}
+      >
+        {cells.slice(0, CELLS_PER_PAGE)}
+      </Page>
+      <Page
+        side="second"
+        weekIndex={weekIndex}
+        weekOffset={weekOffset}
+        bookmark={layout.isLandscape && ribbon}
+      >
+        {cells.slice(CELLS_PER_PAGE)}
+        <WeekSummary
+          weekStart={weekStart}
+          today={today}
+          isCurrentWeek={isCurrentWeek}
+          birthdays={birthdays}
+          isLoading={isLoading}
+        />
+      </Page>
     </>
   );
 });

@@ -19,6 +19,7 @@ export interface WeekLayout {
 }
 
 export const PAGE_BORDER_WIDTH = 1;
+export const PAGE_RADIUS = 9;
 const MIN_ROW_HEIGHT = 24;
 /** Sizes at font scale 1. */
 const ROW_TEXT_HEIGHT = 23;

@@ -1,9 +1,10 @@
-import { useEffect, useMemo } from 'react';
+import { useEffect, useMemo, useSyncExternalStore } from 'react';
 
 import type { LocalDate } from '@/domain/localDate';
 import { addWeeks, getMidweekDate, getWeekStart } from '@/domain/week';
 import { useClock, useToday } from '@/stores/clock';
-import { showDate, useDisplayedWeek } from '@/stores/displayedWeek';
+import { showDate, useDisplayedWeek, type DisplayedWeekState } from '@/stores/displayedWeek';
+import { runAfterNextFrame } from '@/stores/runAfterNextFrame';
 import { updateSettings, useSettings } from '@/stores/settings';
 
 /** Keeps the storage write out of the first frames of a flip. */
@@ -25,13 +26,24 @@ export function getDefaultDate(): LocalDate {
     : useDisplayedWeek.getState().anchorDate;
 }
 
+function subscribeAfterFrame(listener: () => void): () => void {
+  return useDisplayedWeek.subscribe(() => runAfterNextFrame(listener));
+}
+
+/** Re-renders one frame after a change, so that the first frame of a flip waits for no render. */
+export function useDeferredDisplayedWeek<Value>(
+  selectValue: (state: DisplayedWeekState) => Value,
+): Value {
+  return useSyncExternalStore(subscribeAfterFrame, () => selectValue(useDisplayedWeek.getState()));
+}
+
 export function useWeekStart(date: LocalDate): LocalDate {
   const firstWeekday = useSettings((settings) => settings.firstWeekday);
   return useMemo(() => getWeekStart(date, firstWeekday), [date, firstWeekday]);
 }
 
 export function useDisplayedWeekStart(): LocalDate {
-  return useWeekStart(useDisplayedWeek(({ anchorDate }) => anchorDate));
+  return useWeekStart(useDeferredDisplayedWeek(({ anchorDate }) => anchorDate));
 }
 
 export function useCurrentWeekStart(): LocalDate {

@@ -18,20 +18,25 @@ export function getWeekIndex(weekStart: LocalDate): number {
   return Math.floor(getUtcMidnightMs(weekStart) / (DAYS_PER_WEEK * DAY_MS));
 }
 
-/** 0 if the week lies open, -1 if it is fully turned past and 1 if it is fully ahead. */
+/**
+ * 0 if the week lies open, -1 if it is fully turned past and 1 if it is fully ahead. Null if the
+ * flip skips the week.
+ */
 export function getWeekOffset(
   weekIndex: number,
   { originIndex, targetIndex }: FlipTransition,
   progress: number,
-): number {
+): number | null {
   'worklet';
+  if ((weekIndex - originIndex) * (weekIndex - targetIndex) < 0 && progress < 1) return null;
   if (weekIndex === targetIndex) return Math.sign(targetIndex - originIndex) * (1 - progress);
   return Math.sign(weekIndex - targetIndex) * (weekIndex === originIndex ? progress : 1);
 }
 
 /** In half turns. Only the page that faces the other week of the flip turns. */
-export function getPageRotation(side: PageSide, weekOffset: number): number {
+export function getPageRotation(side: PageSide, weekOffset: number | null): number {
   'worklet';
+  if (weekOffset === null) return 1;
   return side === 'first' ? Math.max(0, weekOffset) : Math.min(0, weekOffset);
 }
 

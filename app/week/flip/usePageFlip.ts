@@ -1,7 +1,6 @@
 import { useCallback, useMemo, useRef } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import {
-  Easing,
   ReduceMotion,
   useSharedValue,
   withTiming,
@@ -16,9 +15,18 @@ import { shouldCompleteFlip, type FlipTransition } from './flipGeometry';
 import { endPanGuard, startPanGuard } from './panGuard';
 
 const PAN_ACTIVATION_RANGE: [number, number] = [-12, 12];
+/** One frame of the animation, so that the frame after the input already shows movement. */
+const INITIAL_PROGRESS = 0.05;
+
+/** `time` is negative if the first frame began before the input. */
+function easeFlip(time: number): number {
+  'worklet';
+  return Math.sin((Math.max(0, time) * Math.PI) / 2);
+}
+
 const FLIP_TIMING = {
   duration: PAGE_FLIP_DURATION_MS,
-  easing: Easing.out(Easing.sin),
+  easing: easeFlip,
   // With reduced motion the same progress drives a cross-fade.
   reduceMotion: ReduceMotion.Never,
 };
@@ -73,7 +81,7 @@ export function usePageFlip({
       transition.set({ originIndex: openIndexRef.current, targetIndex: weekIndex });
       openIndexRef.current = weekIndex;
       openIndex.set(weekIndex);
-      progress.set(0);
+      progress.set(INITIAL_PROGRESS);
       animateProgress(1);
     },
     [transition, openIndex, progress, animateProgress],

@@ -48,7 +48,7 @@ export async function swipePages(page, shares) {
 export function getTurningAngles(page) {
   return page.getByTestId('page').evaluateAll((pages) =>
     pages
-      .filter(({ style }) => style.opacity !== '0')
+      .filter(({ style }) => style.transform.includes('translateX(0px)'))
       .map(({ style }) => {
         const [, axis, angle = 0] = /rotate(.)\((.+)deg/.exec(style.transform) ?? [];
         return axis === 'X' ? -angle : +angle;
