@@ -26,7 +26,6 @@ const FILTERS = ['upcoming', 'all'] as const;
 const UPCOMING_DAY_COUNT = 30;
 
 const renderRow = ({ item }: { item: UpcomingBirthday }) => <BirthdayRow {...item} />;
-const getRowKey = ({ birthday }: UpcomingBirthday) => birthday.key;
 
 export function BirthdaysScreen() {
   const { t } = useTranslation();
@@ -60,6 +59,8 @@ export function BirthdaysScreen() {
       return <NoBirthdaysView access={access} />;
     }
     const notices = <ContactsNotices access={access} />;
+    const showsHint = showsAll ? query === '' : access.areNotesRestricted;
+    const hint = showsHint ? <NoteEntryHint access={access} /> : null;
     if (rows.length === 0) {
       return (
         <StateView
@@ -72,6 +73,7 @@ export function BirthdaysScreen() {
           }
         >
           {notices}
+          {hint}
         </StateView>
       );
     }
@@ -81,13 +83,8 @@ export function BirthdaysScreen() {
         ref={listRef}
         data={rows}
         renderItem={renderRow}
-        keyExtractor={getRowKey}
         ListHeaderComponent={notices}
-        ListFooterComponent={
-          showsAll && query === '' ? (
-            <NoteEntryHint canReadContactNotes={access.isGranted && !access.areNotesRestricted} />
-          ) : null
-        }
+        ListFooterComponent={hint}
         ListFooterComponentStyle={styles.listFooter}
       />
     );

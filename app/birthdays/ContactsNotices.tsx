@@ -17,8 +17,8 @@ export function ContactsNotices({ access }: { access: ContactsAccess }) {
   const { isLimited } = usePermission('contacts');
   const grantAction = useGrantPermissionAction('contacts');
   const openSettingsAction = useOpenSettingsAction();
-  const { isGranted, hasReadFailed, areNotesRestricted, retryAction } = access;
-  if (isGranted && !hasReadFailed && !isLimited && !areNotesRestricted) return null;
+  const { isGranted, hasReadFailed, retryAction } = access;
+  if (isGranted && !hasReadFailed && !isLimited) return null;
   return (
     <View style={styles.notices}>
       {!isGranted && (
@@ -30,7 +30,6 @@ export function ContactsNotices({ access }: { access: ContactsAccess }) {
       {isLimited && (
         <Banner kind="info" message={t('birthdays.limitedAccess')} action={openSettingsAction} />
       )}
-      {areNotesRestricted && <Banner kind="info" message={t('birthdays.notesRestricted')} />}
     </View>
   );
 }

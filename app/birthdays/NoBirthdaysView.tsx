@@ -43,7 +43,7 @@ export function NoBirthdaysView({ access }: { access: ContactsAccess }) {
         onPress: () => rootNavigation.navigate('NoteEditor', {}),
       }}
     >
-      <NoteEntryHint canReadContactNotes={!access.areNotesRestricted} />
+      <NoteEntryHint access={access} />
       <ContactsNotices access={access} />
     </StateView>
   );

@@ -5,14 +5,17 @@ import { AppText } from '@/components/common/AppText';
 import { useSharedStyles } from '@/components/theme/sharedStyles';
 import { SPACING } from '@/constants/layout';
 
-/** Explains the `#dd.MM.yyyy#Name#` form with an example. */
-export function NoteEntryHint({ canReadContactNotes }: { canReadContactNotes: boolean }) {
+import type { ContactsAccess } from './useContactsAccess';
+
+/** Explains the `#dd.MM.yyyy#Name#` form and the notes that it is read from, with an example. */
+export function NoteEntryHint({ access }: { access: ContactsAccess }) {
   const { t } = useTranslation();
   const sharedStyles = useSharedStyles();
+  const grantedVariant = access.areNotesRestricted ? 'restricted' : 'anyNote';
   return (
     <View style={styles.hint} testID="birthday-note-hint">
       <AppText variant="detail" tone="textSecondary" style={styles.text}>
-        {t(canReadContactNotes ? 'birthdays.hint.anyNote' : 'birthdays.hint.appNote')}
+        {t(`birthdays.hint.${access.isGranted ? grantedVariant : 'appNote'}`)}
       </AppText>
       <View style={[sharedStyles.card, styles.example]}>
         <AppText variant="detail" weight="semibold" selectable style={styles.text}>

@@ -25,11 +25,11 @@ export const birthdays: Translation<typeof english> = {
       'Jemand hat keinen eigenen Kontakt? Schreib Tag, Monat, Jahr und Namen so in eine Weekleaf-Notiz oder in die Notizen eines Kontakts:',
     appNote:
       'Um jemanden einzutragen, schreib Tag, Monat, Jahr und Namen so in eine Weekleaf-Notiz:',
+    restricted:
+      'iOS lässt diese Version von Weekleaf die Notizen deiner Kontakte nicht lesen. Die Form #TT.MM.JJJJ#Name# funktioniert auch in den Notizen von Weekleaf:',
     example: '#24.08.1952#Rosa#',
   },
   readFailed: 'Deine Kontakte konnten nicht gelesen werden.',
   limitedAccess:
     'Weekleaf sieht nur die Kontakte, die du freigegeben hast. Daher können Geburtstage fehlen.',
-  notesRestricted:
-    'iOS lässt diese Version von Weekleaf die Notizen deiner Kontakte nicht lesen. Die Form #TT.MM.JJJJ#Name# funktioniert auch in den Notizen von Weekleaf.',
 };

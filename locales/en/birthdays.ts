@@ -21,11 +21,11 @@ export const birthdays = {
     anyNote:
       'Someone without a contact of their own? Write day, month, year and name like this in a Weekleaf note or in any contact’s notes:',
     appNote: 'To add someone, write day, month, year and name like this in a Weekleaf note:',
+    restricted:
+      'iOS does not let this version of Weekleaf read your contacts’ notes. The form #dd.MM.yyyy#Name# also works in Weekleaf’s own notes:',
     example: '#24.08.1952#Rosa#',
   },
   readFailed: 'Your contacts could not be read.',
   limitedAccess:
     'Weekleaf sees only the contacts that you have shared with it, so some birthdays may be missing.',
-  notesRestricted:
-    'iOS does not let this version of Weekleaf read your contacts’ notes. The form #dd.MM.yyyy#Name# also works in Weekleaf’s own notes.',
 } as const;
