@@ -33,6 +33,15 @@ export function createContactsSource(
     return { birthdays, areNotesRestricted };
   }
 
+  function addChangeListener(listener: () => void) {
+    try {
+      return contactsModule.addContactsChangeListener(listener);
+    } catch {
+      // Android throws if the permission was revoked since it was last read.
+      return undefined;
+    }
+  }
+
   return {
     getPermission: () => contactsModule.getPermissionsAsync().then(toPermissionState),
     requestPermission: () => contactsModule.requestPermissionsAsync().then(toPermissionState),
@@ -46,13 +55,13 @@ export function createContactsSource(
     },
     subscribe(listener) {
       let timer: ReturnType<typeof setTimeout> | undefined;
-      const subscription = contactsModule.addContactsChangeListener(() => {
+      const subscription = addChangeListener(() => {
         clearTimeout(timer);
         timer = setTimeout(listener, CHANGE_DEBOUNCE_MS);
       });
       return () => {
         clearTimeout(timer);
-        subscription.remove();
+        subscription?.remove();
       };
     },
   };

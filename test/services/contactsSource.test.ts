@@ -74,6 +74,11 @@ describe.each(['ios', 'android'])('%s', (platform) => {
     expect((await source.listBirthdays()).birthdays).toHaveLength(2);
   });
 
+  test('subscribing after a revocation does not throw', () => {
+    const { source } = createSource(platform, { permission: createFakePermission('denied') });
+    expect(() => source.subscribe(jest.fn())()).not.toThrow();
+  });
+
   test('signals a burst of changes once, and nothing after unsubscribing', () => {
     jest.useFakeTimers();
     const { source, setContacts } = createSource(platform, {});
