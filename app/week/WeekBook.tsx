@@ -10,6 +10,7 @@ import { SPACING } from '@/constants/layout';
 import { useSettings } from '@/stores/settings';
 
 import { BookmarkTab } from './Bookmark';
+import { createCellStyles } from './cells/cellStyles';
 import { useCalendarsById } from './data/useCalendarsById';
 import { useMeasuredSize } from './useMeasuredSize';
 import type { WeekActions } from './useWeekActions';
@@ -32,19 +33,23 @@ export const WeekBook = memo(function WeekBook({
 }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { fontScale } = useTheme();
+  const theme = useTheme();
   const formatters = useFormatters();
   const calendarsById = useCalendarsById();
   const firstWeekday = useSettings((settings) => settings.firstWeekday);
   const { size, viewProps } = useMeasuredSize();
-  const layout = useMemo(
-    () => size && getWeekLayout(size, isLandscape, fontScale),
-    [size, isLandscape, fontScale],
-  );
-  const weekView = useMemo(
-    () => layout && { layout, actions, calendarsById, formatters, t },
-    [layout, actions, calendarsById, formatters, t],
-  );
+  const weekView = useMemo(() => {
+    if (!size) return undefined;
+    const layout = getWeekLayout(size, isLandscape, theme.fontScale);
+    return {
+      layout,
+      styles: createCellStyles(theme, layout),
+      actions,
+      calendarsById,
+      formatters,
+      t,
+    };
+  }, [size, isLandscape, theme, actions, calendarsById, formatters, t]);
 
   return (
     <View style={isLandscape ? styles.landscapeBook : styles.portraitBook} {...viewProps}>

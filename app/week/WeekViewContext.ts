@@ -3,6 +3,7 @@ import { createContext, use } from 'react';
 
 import type { Formatters } from '@/locales/formatters';
 
+import type { CellStyles } from './cells/cellStyles';
 import type { CalendarsById } from './data/useCalendarsById';
 import type { WeekActions } from './useWeekActions';
 import type { WeekLayout } from './weekLayout';
@@ -10,6 +11,7 @@ import type { WeekLayout } from './weekLayout';
 /** What every cell and row needs. One context read is cheaper than a subscription per row. */
 interface WeekView {
   layout: WeekLayout;
+  styles: CellStyles;
   actions: WeekActions;
   calendarsById: CalendarsById;
   formatters: Formatters;

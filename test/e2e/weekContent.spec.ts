@@ -27,7 +27,7 @@ for (const [deviceName, viewport] of Object.entries(VIEWPORTS)) {
     test('acceptance 7: the week can start on Sunday', async ({ page }) => {
       await openApp(page);
       await chooseSetting(page, 'Sunday');
-      await expect(page.getByRole('button', { name: /2027, .*events/ })).toHaveText([
+      await expect(page.getByRole('button', { name: /day, .* 2027/ })).toHaveText([
         'Sun 28',
         'Mon 29',
         'Tue 30',

@@ -3,11 +3,9 @@ import { Pressable, View } from 'react-native';
 
 import { getBirthdayText } from '@/app/week/entryTexts';
 import { useWeekView } from '@/app/week/WeekViewContext';
-import { createStylesHook } from '@/components/theme/theme';
-import { SPACING } from '@/constants/layout';
 import { layOutDayCell, type DayCellRow } from '@/domain/dayCellRows';
 
-import { getCellFrameStyle, useCellStyles } from './cellStyles';
+import { getCellFrameStyle } from './cellStyles';
 import { DayHeader, type DayHeaderProps } from './DayHeader';
 import { EventRow } from './EventRow';
 import { LabelRow } from './LabelRow';
@@ -22,9 +20,7 @@ export const DayCell = memo(function DayCell({
   highlightedEventKey,
   ...headerProps
 }: DayCellProps) {
-  const { layout, actions, t } = useWeekView();
-  const cellStyles = useCellStyles();
-  const styles = useStyles();
+  const { layout, styles, actions, t } = useWeekView();
   const { day, isToday } = headerProps;
 
   function renderRow(row: DayCellRow) {
@@ -66,7 +62,7 @@ export const DayCell = memo(function DayCell({
         return (
           <LabelRow
             key={row.key}
-            text={t('week.more', { count: row.hiddenCount })}
+            text={t('week.more', { hiddenCount: row.hiddenCount })}
             testID="overflow-button"
             {...labelProps}
           />
@@ -82,9 +78,9 @@ export const DayCell = memo(function DayCell({
       testID={`day-cell-${day.date}`}
       onPress={() => actions.createEvent(day.date)}
       style={({ pressed }) => [
-        getCellFrameStyle(cellStyles, layout, cellIndex),
+        getCellFrameStyle(styles, layout, cellIndex),
         isToday && styles.today,
-        pressed && cellStyles.pressed,
+        pressed && styles.pressed,
       ]}
     >
       {Array.from({ length: layout.rowCount - 1 }, (_, rowIndex) => (
@@ -94,7 +90,6 @@ export const DayCell = memo(function DayCell({
             styles.rule,
             {
               top: layout.headerHeight + (rowIndex + 1) * layout.rowHeight - 1,
-              marginHorizontal: layout.cellPadding,
             },
           ]}
         />
@@ -110,16 +105,3 @@ export const DayCell = memo(function DayCell({
     </Pressable>
   );
 });
-
-const useStyles = createStylesHook((theme) => ({
-  today: { backgroundColor: theme.tint },
-  rule: {
-    position: 'absolute',
-    left: SPACING.tiny,
-    right: SPACING.tiny,
-    height: 1,
-    backgroundColor: theme.tint,
-  },
-  columns: { flexDirection: 'row', gap: SPACING.medium },
-  column: { flex: 1 },
-}));

@@ -30,7 +30,6 @@ export function DayHeader({ day, isToday, isUnderRibbon }: DayHeaderProps) {
   const spokenParts = [
     formatters.formatDate(date, 'long'),
     isToday && t('common.today'),
-    t('week.eventCount', { count: day.events.length }),
     schoolHolidayName,
     moonPhase && t(`common.moonPhases.${moonPhase}`),
   ];

@@ -3,8 +3,6 @@ import { Pressable, Text } from 'react-native';
 import { useWeekView } from '@/app/week/WeekViewContext';
 import { Icon, type IconName } from '@/components/common/Icon';
 
-import { useCellStyles } from './cellStyles';
-
 interface LabelRowProps {
   text: string;
   /** A row with an icon has the accent colour. */
@@ -18,9 +16,7 @@ interface LabelRowProps {
 
 /** A cell row that is not an event: a holiday, a birthday or "+N more". */
 export function LabelRow({ text, icon, iconLabel, canWrap, onPress, testID }: LabelRowProps) {
-  const { layout } = useWeekView();
-  const styles = useCellStyles();
-  const line = { lineHeight: layout.rowHeight };
+  const { layout, styles } = useWeekView();
   return (
     <Pressable
       role="button"
@@ -29,11 +25,11 @@ export function LabelRow({ text, icon, iconLabel, canWrap, onPress, testID }: La
       onPress={() => onPress()}
       style={({ pressed }) => [styles.row, pressed && styles.pressed]}
     >
-      {icon && <Icon name={icon} size={13 * layout.fontScale} tone="accent" style={line} />}
+      {icon && <Icon name={icon} size={13 * layout.fontScale} tone="accent" style={styles.icon} />}
       <Text
         allowFontScaling={false}
         numberOfLines={canWrap ? 2 : 1}
-        style={[icon ? styles.accentTitle : styles.overflowTitle, line]}
+        style={icon ? styles.accentTitle : styles.overflowTitle}
       >
         {text}
       </Text>

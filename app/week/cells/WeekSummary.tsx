@@ -9,7 +9,7 @@ import type { BirthdayAnnotation } from '@/domain/dayAnnotations';
 import { countDaysBetween, type LocalDate } from '@/domain/localDate';
 import { DAYS_PER_WEEK, getMidweekDate } from '@/domain/week';
 
-import { getCellFrameStyle, useCellStyles } from './cellStyles';
+import { getCellFrameStyle } from './cellStyles';
 import { LabelRow } from './LabelRow';
 import { MiniMonth } from './MiniMonth';
 
@@ -47,9 +47,8 @@ export function WeekSummary({
   birthdays,
   isLoading,
 }: WeekSummaryProps) {
-  const { layout, actions, formatters, t } = useWeekView();
+  const { layout, styles: cellStyles, actions, formatters, t } = useWeekView();
   const { isLandscape, cellSize, headerHeight, rowHeight, rowCount } = layout;
-  const cellStyles = useCellStyles();
   const needsAccess = usePermission('contacts').status !== 'granted';
 
   const accessRowCount = needsAccess
@@ -80,9 +79,9 @@ export function WeekSummary({
   return (
     <View
       testID="week-summary"
-      style={[getCellFrameStyle(cellStyles, layout, DAYS_PER_WEEK), styles.summary]}
+      style={[getCellFrameStyle(cellStyles, layout, DAYS_PER_WEEK), cellStyles.columns]}
     >
-      <View style={styles.column}>
+      <View style={cellStyles.column}>
         <View style={[styles.header, { height: headerHeight }]}>
           <AppText variant="detail" weight="medium" tone="textSecondary" numberOfLines={1}>
             {isLoading ? t('common.loading') : heading}
@@ -102,7 +101,7 @@ export function WeekSummary({
         ))}
         {visibleCount < birthdays.length && freeRowCount > 0 && (
           <LabelRow
-            text={t('week.more', { count: birthdays.length - visibleCount })}
+            text={t('week.more', { hiddenCount: birthdays.length - visibleCount })}
             onPress={() => actions.openBirthdaySheet(weekStart)}
             testID="summary-overflow-button"
           />
@@ -114,8 +113,6 @@ export function WeekSummary({
 }
 
 const styles = StyleSheet.create({
-  summary: { flexDirection: 'row', gap: SPACING.medium },
-  column: { flex: 1 },
   monthColumn: { width: '44%', justifyContent: 'center' },
   header: { justifyContent: 'center', paddingTop: SPACING.small, paddingHorizontal: SPACING.tiny },
 });

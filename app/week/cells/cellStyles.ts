@@ -1,60 +1,88 @@
+import { StyleSheet } from 'react-native';
+
 import type { WeekLayout } from '@/app/week/weekLayout';
-import { createStylesHook, getTextStyle } from '@/components/theme/theme';
+import { applyOpacity, getTextStyle, type Theme } from '@/components/theme/theme';
 import { BORDER_RADIUS, SPACING } from '@/constants/layout';
 import { FONT_FAMILIES } from '@/constants/typography';
 
-/** Rows use `Text` with one complete style each, because a week mounts up to 200 of them. */
-export const useCellStyles = createStylesHook((theme) => {
-  const { fontFamily, fontSize } = getTextStyle('detail', theme.fontScale);
-  const title = { fontFamily, fontSize, flexShrink: 1, textAlign: 'left' } as const;
-  return {
-    portraitCell: {
-      width: '50%',
-      height: '50%',
-      overflow: 'hidden',
-      borderColor: theme.strongTint,
-    },
-    landscapeCell: {
-      width: '100%',
-      height: '25%',
+const DOT_SIZE = 8;
+
+/** The styles include the layout's sizes, so that no row has to merge an inline style into them. */
+export function createCellStyles(
+  theme: Theme,
+  { isLandscape, cellPadding, fontScale, rowHeight }: WeekLayout,
+) {
+  const { fontFamily, fontSize } = getTextStyle('detail', fontScale);
+  const line = { lineHeight: rowHeight };
+  const title = { ...line, fontFamily, fontSize, flexShrink: 1, textAlign: 'left' } as const;
+  const ruleInset = cellPadding + SPACING.tiny;
+  return StyleSheet.create({
+    cell: {
+      width: isLandscape ? '100%' : '50%',
+      height: isLandscape ? '25%' : '50%',
+      paddingHorizontal: cellPadding,
       overflow: 'hidden',
       borderColor: theme.strongTint,
     },
     rightBorder: { borderRightWidth: 1 },
     bottomBorder: { borderBottomWidth: 1 },
-    row: {
-      flexDirection: 'row',
-      gap: SPACING.tiny,
-      paddingHorizontal: SPACING.tiny,
+    today: { backgroundColor: theme.tint },
+    pressed: { backgroundColor: theme.strongTint },
+    rule: {
+      position: 'absolute',
+      left: ruleInset,
+      right: ruleInset,
+      height: 1,
+      backgroundColor: theme.tint,
+    },
+    columns: { flexDirection: 'row', gap: SPACING.medium },
+    column: { flex: 1 },
+    row: { flexDirection: 'row', gap: SPACING.tiny, paddingHorizontal: SPACING.tiny },
+    rowBackground: {
+      position: 'absolute',
+      left: 0,
+      right: 0,
+      top: 1,
+      bottom: 2,
       borderRadius: BORDER_RADIUS,
     },
-    pressed: { backgroundColor: theme.strongTint },
+    highlight: {
+      borderWidth: 1.5,
+      borderColor: theme.accent,
+      backgroundColor: applyOpacity(theme.accent, 0.1),
+    },
+    dot: {
+      width: DOT_SIZE,
+      height: DOT_SIZE,
+      borderRadius: DOT_SIZE / 2,
+      marginTop: (rowHeight - DOT_SIZE) / 2,
+    },
+    icon: line,
     title: { ...title, color: theme.text },
     accentTitle: { ...title, color: theme.accent },
     overflowTitle: { ...title, color: theme.textSecondary, fontFamily: FONT_FAMILIES.semibold },
     affix: {
+      ...line,
       fontFamily,
-      fontSize: fontSize - theme.fontScale,
+      fontSize: fontSize - fontScale,
       color: theme.textSecondary,
       flexShrink: 0,
     },
-  };
-});
+  });
+}
+
+export type CellStyles = ReturnType<typeof createCellStyles>;
 
 /** The size, padding and inner borders of the cell at `cellIndex`, from 0 to 7. */
 export function getCellFrameStyle(
-  styles: ReturnType<typeof useCellStyles>,
-  layout: WeekLayout,
+  styles: CellStyles,
+  { isLandscape }: WeekLayout,
   cellIndex: number,
 ) {
   const indexOnPage = cellIndex % 4;
-  const padding = { paddingHorizontal: layout.cellPadding };
-  return layout.isLandscape
-    ? [styles.landscapeCell, indexOnPage < 3 && styles.bottomBorder, padding]
-    : [
-        styles.portraitCell,
-        indexOnPage % 2 === 0 && styles.rightBorder,
-        indexOnPage < 2 && styles.bottomBorder,
-        padding,
-      ];
+  return [
+    styles.cell,
+    !isLandscape && indexOnPage % 2 === 0 && styles.rightBorder,
+    indexOnPage < (isLandscape ? 3 : 2) && styles.bottomBorder,
+  ];
 }
