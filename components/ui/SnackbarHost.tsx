@@ -86,12 +86,20 @@ const useStyles = createStylesHook((theme) => ({
     pointerEvents: 'box-none',
   },
   snackbar: {
-    minHeight: 48,
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
     alignItems: 'center',
     borderRadius: BORDER_RADIUS,
     backgroundColor: theme.text,
   },
-  message: { flex: 1, minWidth: 0, marginVertical: SPACING.medium, marginLeft: 14 },
-  action: { alignSelf: 'stretch', justifyContent: 'center', paddingHorizontal: 14 },
+  message: {
+    flexGrow: 1,
+    flexBasis: 120 * theme.fontScale,
+    minWidth: 0,
+    maxWidth: '95%',
+    marginVertical: SPACING.medium,
+    marginLeft: 14,
+  },
+  action: { minHeight: 48, alignSelf: 'stretch', justifyContent: 'center', paddingHorizontal: 14 },
 }));
