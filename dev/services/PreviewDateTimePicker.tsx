@@ -1,10 +1,12 @@
 import moment from 'moment';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { PaperProvider, useTheme as usePaperTheme } from 'react-native-paper';
 import { Calendar, de, en, registerTranslation } from 'react-native-paper-dates';
 
 import { AppTextInput } from '@/components/common/AppTextInput';
 import { FormRow } from '@/components/common/FormRow';
+import { Icon, type IconName } from '@/components/common/Icon';
 import { PickerButtons } from '@/components/ui/PickerButtons';
 import { ScrollColumn } from '@/components/ui/ScrollColumn';
 import { Sheet } from '@/components/ui/Sheet';
@@ -34,6 +36,13 @@ const INPUT_TEXTS = {
   },
 };
 
+/** In a browser, Paper's own icon has the role `img` but no accessible name. */
+const PAPER_SETTINGS = {
+  icon: ({ name, size }: { name: string; size: number }) => (
+    <Icon name={name as IconName} size={size} />
+  ),
+};
+
 /** `value` with the date or the time in `text`. Undefined if `text` is invalid. */
 function parseInstantMs(text: string, { mode, value }: DateTimePickerProps): number | undefined {
   if (mode === 'time') {
@@ -49,6 +58,7 @@ function parseInstantMs(text: string, { mode, value }: DateTimePickerProps): num
 function PickerContent(props: DateTimePickerProps) {
   const { mode, confirmLabel, value, onConfirm, onDismiss } = props;
   const { language, formatTime } = useFormatters();
+  const paperTheme = usePaperTheme();
   const startsOnMonday = useSettings((settings) => settings.firstWeekday === 'mon');
   const formatInstant = mode === 'date' ? toLocalDate : formatTime;
   const [text, setText] = useState<string>(formatInstant(value.getTime()));
@@ -84,17 +94,19 @@ function PickerContent(props: DateTimePickerProps) {
           />
         ) : (
           <View style={styles.calendar}>
-            <Calendar
-              // Calendar scrolls to `date` only when it mounts.
-              key={typedMs}
-              mode="single"
-              locale={language}
-              startYear={MIN_YEAR}
-              endYear={MAX_YEAR}
-              startWeekOnMonday={startsOnMonday}
-              date={new Date(selectedMs ?? typedMs)}
-              onChange={({ date }) => date && setText(formatInstant(date.getTime()))}
-            />
+            <PaperProvider theme={paperTheme} settings={PAPER_SETTINGS}>
+              <Calendar
+                // Calendar scrolls to `date` only when it mounts.
+                key={typedMs}
+                mode="single"
+                locale={language}
+                startYear={MIN_YEAR}
+                endYear={MAX_YEAR}
+                startWeekOnMonday={startsOnMonday}
+                date={new Date(selectedMs ?? typedMs)}
+                onChange={({ date }) => date && setText(formatInstant(date.getTime()))}
+              />
+            </PaperProvider>
           </View>
         )}
       </ScrollColumn>

@@ -25,7 +25,7 @@ export const events: Translation<typeof english> = {
     end: { date: 'Enddatum', time: 'Endzeit' },
   },
   duplicate: 'Duplizieren',
-  saveAsNew: 'Als neuen Termin speichern',
+  saveAsNew: 'Neu speichern',
   openInCalendarApp: 'In Kalender-App öffnen',
   calendarAppFailed: 'Die Kalender-App konnte nicht geöffnet werden.',
   draftErrors: {
@@ -70,7 +70,7 @@ export const events: Translation<typeof english> = {
     },
     hiddenBySystem:
       'Dieser Kalender ist auf dem Gerät ausgeblendet. Seine Termine erscheinen nicht in deiner Woche.',
-    noneWritable: 'Es gibt keinen Kalender, in den du Termine eintragen kannst.',
+    noneWritable: 'Kein Kalender nimmt neue Termine an.',
     localExplanation: 'Weekleaf kann einen anlegen, der nur auf diesem Gerät gespeichert wird.',
     createLocal: 'Kalender anlegen',
     localTitle: 'Weekleaf',

@@ -66,7 +66,7 @@ export const events = {
     },
     hiddenBySystem:
       'This calendar is hidden on this device, so its events do not show in your week.',
-    noneWritable: 'There is no calendar that you can add events to.',
+    noneWritable: 'No calendar accepts new events.',
     localExplanation: 'Weekleaf can create one that is stored only on this device.',
     createLocal: 'Create a calendar',
     localTitle: 'Weekleaf',

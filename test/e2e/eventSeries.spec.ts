@@ -134,3 +134,13 @@ test('without a safe single scope, Android offers the calendar app and no confir
     .toEqual(['training']);
   expect(await getStoredDates(page)).toEqual(TRAINING_DATES);
 });
+
+test('iOS moves this and the following occurrences to another time', async ({ page }) => {
+  await openApp(page, { platform: 'ios', events: [TRAINING] }, TRAINING_WEEK_NOW);
+  await openEvent(page, '2027-04-15', 'Training');
+  await setTime(page, 'start', '17:00');
+  await saveEvent(page, 'scope-following-button');
+  expect((await getStoredEvents(page)).map(({ startDate }) => startDate)).toEqual(
+    TRAINING_DATES.map((date) => `2027-${date}T${date >= '04-15' ? 15 : 14}:00:00.000Z`),
+  );
+});
