@@ -17,7 +17,8 @@ export function getErrorCode(error: unknown): CalendarErrorCode {
 export function describeFailure(error: unknown, summary: string): CalendarFailure {
   const code = getErrorCode(error);
   const cause = i18n.t(`events.errorCauses.${code}`);
-  const isPartialWrite = code === 'copyRemains' || code === 'occurrencesMissing';
+  const isPartialWrite =
+    code === 'copyRemains' || code === 'occurrencesMissing' || code === 'unverifiedWrite';
   return {
     message: isPartialWrite ? cause : `${summary} ${cause}`,
     isPartialWrite,

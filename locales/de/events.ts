@@ -48,6 +48,8 @@ export const events: Translation<typeof english> = {
       'Deine Änderung wurde als Kopie gespeichert, aber das Original ließ sich nicht entfernen. Den Termin gibt es jetzt doppelt: Lösche den, den du nicht brauchst.',
     occurrencesMissing:
       'Auch andere Termine dieser Serie sind verschwunden. Prüfe die Serie in deiner Kalender-App.',
+    unverifiedWrite:
+      'Weekleaf kann nicht feststellen, ob die Änderung abgeschlossen wurde. Prüfe den Termin in deiner Kalender-App.',
     platformFailure: 'Bitte versuche es noch einmal.',
   },
   notices: {

@@ -45,6 +45,8 @@ export const events = {
       'Your change was saved as a copy, but the original could not be removed. The event now exists twice: delete the one that you do not need.',
     occurrencesMissing:
       'Other events of this series have disappeared too. Check the series in your calendar app.',
+    unverifiedWrite:
+      'Weekleaf cannot tell whether this change was completed. Check the event in your calendar app.',
     platformFailure: 'Please try again.',
   },
   notices: {

@@ -16,6 +16,8 @@ export type CalendarErrorCode =
   | 'copyRemains'
   /** Other occurrences of the series disappeared with the deleted occurrence. */
   | 'occurrencesMissing'
+  /** A verification query or a rollback failed, so the state of the event is unknown. */
+  | 'unverifiedWrite'
   /** The platform rejected the call. Nothing was changed. */
   | 'platformFailure';
 

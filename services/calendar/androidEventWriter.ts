@@ -1,4 +1,6 @@
+import { getTimingDates } from '@/domain/calendarEvent';
 import type { EventChanges, SeriesScope } from '@/domain/eventDetails';
+import { addDays } from '@/domain/localDate';
 
 import type { AdapterContext, NativeEventHandle } from './CalendarModule';
 import { CalendarError } from './CalendarStore';
@@ -15,7 +17,23 @@ import {
   type SafeScopes,
   type WriteTarget,
 } from './EventWriter';
-import { findOccurrence, toCalendarEvent } from './nativeEvents';
+import { findOccurrence, listOccurrences, toCalendarEvent } from './nativeEvents';
+
+const SERIES_SEARCH_DAY_COUNT = 366;
+
+/**
+ * The module reports no rule for a series defined by RDATE, for an hourly one and, in a Turkish
+ * locale, for a daily one. It reports the start of such a row as its end.
+ */
+async function isSingleEvent({ calendar, occurrence, handle }: NativeTarget): Promise<boolean> {
+  if (handle.startDate !== occurrence.startDate || handle.endDate !== occurrence.endDate) {
+    return false;
+  }
+  if (handle.startDate !== handle.endDate) return true;
+  const { startDate } = getTimingDates(toCalendarEvent(handle, 'android').timing);
+  const endDate = addDays(startDate, SERIES_SEARCH_DAY_COUNT);
+  return (await listOccurrences(calendar, handle.id, { startDate, endDate })).length <= 1;
+}
 
 export function createAndroidEventWriter(
   context: AdapterContext,
@@ -45,20 +63,13 @@ export function createAndroidEventWriter(
     return occurrence && { calendar, occurrence, handle };
   };
 
-  async function getSafeScopes(
-    { calendar, occurrence, handle }: NativeTarget,
-    hasAttendees: boolean,
-  ): Promise<SafeScopes> {
+  async function getSafeScopes(target: NativeTarget, hasAttendees: boolean): Promise<SafeScopes> {
+    const { calendar, handle } = target;
     // Deleting an exception row may restore the occurrence that it replaced.
     if (handle.originalId) {
       return handle.recurrenceRule ? NO_SCOPES : { ...SINGLE_SCOPES, deleteScopes: [] };
     }
-    if (!handle.recurrenceRule) {
-      // A series defined by RDATE has no rule, but the dates of its row differ from the occurrence.
-      const isSingleEvent =
-        handle.startDate === occurrence.startDate && handle.endDate === occurrence.endDate;
-      return isSingleEvent ? SINGLE_SCOPES : NO_SCOPES;
-    }
+    if (!handle.recurrenceRule) return (await isSingleEvent(target)) ? SINGLE_SCOPES : NO_SCOPES;
     // Cancelling one occurrence of a series that has not synced can hide all the others.
     const isLocalAccount = calendar.source?.isLocalAccount ?? true;
     const isSynced = !isLocalAccount && !(await createdSeriesLog.isRecent(handle.id));
@@ -99,7 +110,7 @@ export function createAndroidEventWriter(
     try {
       await deleteEvent(target, 'single');
     } catch (error) {
-      if (error instanceof CalendarError && error.code === 'occurrencesMissing') throw error;
+      if (error instanceof CalendarError && error.code !== 'platformFailure') throw error;
       try {
         // The copy is removed only while the original is known to exist.
         if (!(await findTarget(target.calendar, event))) return;

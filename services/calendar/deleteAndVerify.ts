@@ -2,7 +2,7 @@ import { CalendarError } from './CalendarStore';
 
 /**
  * Runs `deleteEvent`, and takes the outcome from `isEventPresent`, because a delete can resolve
- * without effect on both platforms. If that query fails, the result of `deleteEvent` stands.
+ * without effect on both platforms. That query is retried once.
  */
 export async function deleteAndVerify(
   eventKey: string,
@@ -13,7 +13,14 @@ export async function deleteAndVerify(
     () => undefined,
     (cause: unknown) => ({ cause }),
   );
-  if (await isEventPresent().catch(() => failure !== undefined)) {
+  let isPresent: boolean;
+  try {
+    isPresent = await isEventPresent().catch(isEventPresent);
+  } catch (cause) {
+    const message = `The query after deleting event "${eventKey}" failed`;
+    throw new CalendarError('unverifiedWrite', message, { cause });
+  }
+  if (isPresent) {
     throw new CalendarError('platformFailure', `Event "${eventKey}" was not deleted`, failure);
   }
 }

@@ -3,6 +3,7 @@ import type { EventChanges, SeriesScope } from '@/domain/eventDetails';
 import { addDays } from '@/domain/localDate';
 
 import type { AdapterContext, NativeEventHandle, NativeEventInput } from './CalendarModule';
+import { CalendarError } from './CalendarStore';
 import { deleteAndVerify } from './deleteAndVerify';
 import { buildUpdateInput } from './eventInput';
 import {
@@ -64,7 +65,10 @@ async function convertToTimed(handle: NativeEventHandle, input: NativeEventInput
   try {
     await handle.update({ startDate, endDate });
   } catch (error) {
-    await handle.update(previousFields);
+    await handle.update(previousFields).catch((cause: unknown) => {
+      const message = `Event "${handle.id}" has neither its new nor its previous dates`;
+      throw new CalendarError('unverifiedWrite', message, { cause });
+    });
     throw error;
   }
 }

@@ -87,7 +87,7 @@ test.each(Object.entries(messages.errorCauses))(
 
     expect(await screen.findByTestId('write-error')).toHaveTextContent(cause, { exact: false });
     expect(screen.getByTestId('event-title-input')).toHaveDisplayValue('Doctor');
-    const isPartialWrite = ['copyRemains', 'occurrencesMissing'].includes(code);
+    const isPartialWrite = ['copyRemains', 'occurrencesMissing', 'unverifiedWrite'].includes(code);
     expect(
       screen.getByRole('button', { name: 'Save', disabled: isPartialWrite }),
     ).toBeOnTheScreen();

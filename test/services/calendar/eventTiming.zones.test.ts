@@ -95,6 +95,16 @@ test('ios restores an all-day event if resending its times fails', async () => {
   expect(getStoredEvents()).toEqual(expected);
 });
 
+test('ios reports an unverified write if both the resend and its rollback fail', async () => {
+  const { store, fake, getOnlyEvent } = createCalendarHarness('ios', [ALL_DAY_EVENT]);
+  fake.setFaultSelector(({ kind }) =>
+    kind === 'write' && fake.getWriteCount() > 1 ? 'reject' : undefined,
+  );
+  await expect(
+    store.updateEvent(await getOnlyEvent('2027-05-12'), { timing: AFTERNOON }, 'single'),
+  ).rejects.toMatchObject({ code: 'unverifiedWrite' });
+});
+
 describe('time zone fields on android', () => {
   const deviceZones = { timeZone: getSystemTimeZone(), endTimeZone: getSystemTimeZone() };
   const utcZones = { timeZone: 'UTC', endTimeZone: 'UTC' };

@@ -245,6 +245,13 @@ describe('a series on android only', () => {
     ['a series with attendees', { attendeeCount: 1 }, ['series'], [], ['single', 'series']],
     ['a local series', { calendarId: 'phone' }, ['series'], [], ['series']],
     ['an RDATE series', { rrule: undefined, extraStartsMs }, [], [], []],
+    [
+      'an RDATE series without a duration',
+      { rrule: undefined, extraStartsMs, endDate: '2027-04-06T16:00' },
+      [],
+      [],
+      [],
+    ],
     ['an exception', { rrule: undefined, exceptionOf }, ['single'], ['single'], []],
   ])(
     '%s refuses every scope that it does not offer',
