@@ -61,6 +61,8 @@ export interface CalendarModule {
   /** Android only: iOS looks up a different type of identifier than `NativeEvent.id`. */
   getEvent: (eventId: string) => Promise<NativeEventHandle>;
   deleteEventAsync: typeof deleteEventAsync;
+  /** Android only: whether the module formats dates with digits other than 0 to 9. */
+  hasLocalizedDigits: () => boolean;
 }
 
 export interface AdapterContext {

@@ -20,6 +20,8 @@ const calendarModule: CalendarModule = {
   listEvents: Calendar.listEvents,
   getEvent: (eventId) => Calendar.ExpoCalendarEvent.get(eventId),
   deleteEventAsync,
+  // Hermes and the module's SimpleDateFormat both take their digits from the default locale.
+  hasLocalizedDigits: () => new Intl.NumberFormat().format(0) !== '0',
 };
 
 function getTimeZone(): string {

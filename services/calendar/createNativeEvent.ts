@@ -11,5 +11,5 @@ export async function createNativeEvent(
 ): Promise<NativeEventHandle> {
   assertSafeCreate(newEvent, context.platform);
   const calendar = await getWritableCalendar(context, newEvent.calendarId);
-  return calendar.createEvent(buildCreateInput(newEvent, calendar, context.platform));
+  return calendar.createEvent(buildCreateInput(context, newEvent, calendar));
 }

@@ -47,10 +47,11 @@ export function readPreservedFields(native: NativeEvent, platform: PlatformName)
 }
 
 export function buildCreateInput(
+  context: AdapterContext,
   newEvent: NewEvent,
   calendar: NativeCalendar,
-  platform: PlatformName,
 ): NativeEventInput {
+  const { platform } = context;
   const { title, timing, location, notes, alarmOffsets, recurrence, isFree } = newEvent;
   const preservedFields = pickPreservedFields(newEvent.preservedFields ?? {}, platform);
   const availability = isFree ? FREE_AVAILABILITY : preservedFields.availability;
@@ -62,7 +63,7 @@ export function buildCreateInput(
     location: location || undefined,
     notes: notes || undefined,
     alarms: mergeAlarms(preservedFields.alarms ?? [], alarmOffsets, platform),
-    recurrenceRule: recurrence && toNativeRule(recurrence, timing, platform),
+    recurrenceRule: recurrence && toNativeRule(context, recurrence, timing),
     availability:
       platform === 'android'
         ? availability

@@ -1,4 +1,4 @@
-import type { CalendarAccessLevel } from 'expo-calendar';
+import type { AttendeeType, Availability, CalendarAccessLevel } from 'expo-calendar';
 
 import type { DeviceCalendar } from '@/domain/calendarEvent';
 
@@ -67,6 +67,9 @@ export function createLocalNativeCalendar(
     ownerAccount: title,
     source: { name: title, type: 'LOCAL', isLocalAccount: true },
     accessLevel: 'owner' as CalendarAccessLevel,
+    // The module writes an omitted list as NULL, and `getCalendars` throws on a row that has one.
     allowedReminders: [ALERT_METHOD],
+    allowedAvailabilities: ['busy', 'free'] as Availability[],
+    allowedAttendeeTypes: ['none'] as AttendeeType[],
   });
 }

@@ -129,8 +129,15 @@ export function createAndroidPlatform(system: FakeSystem, zeroDigit = '0'): Fake
       isVisible: !isHiddenBySystem,
     }),
 
-    createCalendar({ source, name, accessLevel }) {
+    createCalendar({ source, name, accessLevel, ...details }) {
       if (!source || !name) throw createNativeError('ERR_UNEXPECTED', 'source or name is missing');
+      const { allowedReminders, allowedAvailabilities, allowedAttendeeTypes } = details;
+      assertAccepted(
+        [allowedReminders, allowedAvailabilities, allowedAttendeeTypes].every(
+          (list) => list?.length,
+        ),
+        'An empty allowed… list is written as NULL, on which getCalendars throws',
+      );
       return {
         accountName: source.name,
         isLocalAccount: source.isLocalAccount,
@@ -160,6 +167,7 @@ export function createAndroidPlatform(system: FakeSystem, zeroDigit = '0'): Fake
         !(input.allDay && rule && !rule.endDate && !rule.occurrence),
         'The duration of an all-day series cannot be PT…S',
       );
+      assertAccepted(!rule?.endDate || zeroDigit === '0', 'UNTIL must have ASCII digits');
       const timeZone = getSystemTimeZone();
       const emptyRow = { calendarId, title: null, allDay: false, startMs: 0, endMs: 0, alarms: [] };
       const row = applyInput({ ...emptyRow, id: '', timeZone, endTimeZone: timeZone }, input);

@@ -83,6 +83,7 @@ export function createFakeCalendar(options: FakeCalendarOptions) {
     getCalendarPermissions: async () => permission.getResponse(),
     requestCalendarPermissions: async () => permission.requestAccess(),
     getSourcesSync: fakePlatform.getSourcesSync,
+    hasLocalizedDigits: () => (options.zeroDigit ?? '0') !== '0',
     getCalendars: (entityType) =>
       runRead('getCalendars', () => {
         if (platform === 'android' || entityType) return calendars.map(toNativeCalendar);
