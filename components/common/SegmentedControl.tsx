@@ -1,4 +1,4 @@
-import { Pressable, View, type StyleProp, type ViewStyle } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import { createStylesHook } from '@/components/theme/theme';
 import { BORDER_RADIUS, SPACING, TOUCH_TARGET_SIZE } from '@/constants/layout';
@@ -11,7 +11,6 @@ export interface SegmentedControlProps<Value> {
   segments: readonly { value: Value; label: string; testID?: string }[];
   selectedValue: Value;
   onSelect: (value: Value) => void;
-  style?: StyleProp<ViewStyle>;
 }
 
 /** Fills the free width of a row. Segments that do not fit wrap to another line. */
@@ -20,13 +19,12 @@ export function SegmentedControl<Value extends string>({
   segments,
   selectedValue,
   onSelect,
-  style,
 }: SegmentedControlProps<Value>) {
   const styles = useStyles();
   // Just under an equal share: segments have equal widths unless a label needs more.
   const minWidth = `${100 / segments.length - 3}%` as const;
   return (
-    <View role="radiogroup" aria-label={label} style={[styles.group, style]}>
+    <View role="radiogroup" aria-label={label} style={styles.group}>
       {segments.map((segment) => {
         const isSelected = segment.value === selectedValue;
         return (

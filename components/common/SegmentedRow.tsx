@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/layout';
 
@@ -9,12 +9,17 @@ import { SegmentedControl, type SegmentedControlProps } from './SegmentedControl
 export function SegmentedRow<Value extends string>({
   hint,
   ...controlProps
-}: Omit<SegmentedControlProps<Value>, 'style'> & { hint?: string }) {
+}: SegmentedControlProps<Value> & { hint?: string }) {
   return (
     <FormRow label={controlProps.label} hint={hint}>
-      <SegmentedControl {...controlProps} style={styles.control} />
+      {/* Yoga resolves a segment's percentage `minWidth` against the parent of the control. */}
+      <View style={styles.container}>
+        <SegmentedControl {...controlProps} />
+      </View>
     </FormRow>
   );
 }
 
-const styles = StyleSheet.create({ control: { padding: SPACING.small } });
+const styles = StyleSheet.create({
+  container: { flex: 1, flexDirection: 'row', padding: SPACING.small },
+});

@@ -16,31 +16,34 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
   const hasLabels = useWindowDimensions().width / theme.fontScale >= MIN_LABELLED_WIDTH;
   return (
     <View style={[styles.bar, { paddingBottom: Math.max(insets.bottom, SPACING.small) }]}>
-      <View role="tablist" style={[sharedStyles.column, styles.tabs]}>
-        {state.routes.map((route, routeIndex) => {
-          const { title, tabBarIcon, tabBarButtonTestID } = descriptors[route.key]?.options ?? {};
-          const focused = routeIndex === state.index;
-          const tone = focused ? 'text' : 'textSecondary';
-          return (
-            <Pressable
-              key={route.key}
-              role="tab"
-              aria-label={title}
-              aria-selected={focused}
-              testID={tabBarButtonTestID}
-              onPress={() => navigation.navigate(route.name)}
-              style={({ pressed }) => [styles.tab, pressed && styles.pressed]}
-            >
-              {tabBarIcon?.({ focused, color: theme[tone], size: 22 })}
-              {hasLabels && (
-                <AppText variant="caption" tone={tone} weight="medium">
-                  {title}
-                </AppText>
-              )}
-              <View style={[styles.indicator, focused && styles.focusedIndicator]} />
-            </Pressable>
-          );
-        })}
+      {/* Yoga resolves a tab's percentage `minWidth` against the parent of the tab list. */}
+      <View style={sharedStyles.column}>
+        <View role="tablist" style={styles.tabs}>
+          {state.routes.map((route, routeIndex) => {
+            const { title, tabBarIcon, tabBarButtonTestID } = descriptors[route.key]?.options ?? {};
+            const focused = routeIndex === state.index;
+            const tone = focused ? 'text' : 'textSecondary';
+            return (
+              <Pressable
+                key={route.key}
+                role="tab"
+                aria-label={title}
+                aria-selected={focused}
+                testID={tabBarButtonTestID}
+                onPress={() => navigation.navigate(route.name)}
+                style={({ pressed }) => [styles.tab, pressed && styles.pressed]}
+              >
+                {tabBarIcon?.({ focused, color: theme[tone], size: 22 })}
+                {hasLabels && (
+                  <AppText variant="caption" tone={tone} weight="medium">
+                    {title}
+                  </AppText>
+                )}
+                <View style={[styles.indicator, focused && styles.focusedIndicator]} />
+              </Pressable>
+            );
+          })}
+        </View>
       </View>
     </View>
   );
