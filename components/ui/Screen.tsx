@@ -35,7 +35,7 @@ export function Screen({ title, subtitle, footer, children, testID }: ScreenProp
     <KeyboardAvoidingView behavior="padding" testID={testID} style={[sharedStyles.fill, margins]}>
       <View style={[sharedStyles.column, styles.content]}>
         <View style={styles.header}>
-          <AppText role="heading" variant="title">
+          <AppText role="heading" aria-level={1} variant="title">
             {title}
           </AppText>
           {!!subtitle && (
