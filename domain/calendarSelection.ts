@@ -1,4 +1,4 @@
-export interface CalendarSelection {
+interface CalendarSelection {
   selectedCalendarIds: string[];
   /** The calendars that existed at the last read. If absent, no calendar counts as new. */
   knownCalendarIds?: string[];

@@ -7,7 +7,7 @@ export interface RecordFormat<State> {
   schema: v.GenericSchema<unknown, State>;
 }
 
-export type ParsedRecord<State> =
+type ParsedRecord<State> =
   { status: 'valid'; state: State } | { status: 'corrupt' } | { status: 'newerVersion' };
 
 /** The envelope of zustand's `persist`, which every stored record uses. */

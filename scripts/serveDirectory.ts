@@ -1,0 +1,11 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import sirv from 'sirv';
+
+/** Serves `directory` on a free loopback port until the process exits, and returns its URL. */
+export async function serveDirectory(directory: string): Promise<string> {
+  const server = createServer(sirv(directory, { etag: true }));
+  await once(server.listen(0, '127.0.0.1').unref(), 'listening');
+  return `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
+}
