@@ -16,7 +16,7 @@ export type CalendarErrorCode =
   | 'copyRemains'
   /** Other occurrences of the series disappeared with the deleted occurrence. */
   | 'occurrencesMissing'
-  /** A verification query or a rollback failed, so the state of the event is unknown. */
+  /** The write was interrupted or could not be verified, so the state of the event is unknown. */
   | 'unverifiedWrite'
   /** The platform rejected the call. Nothing was changed. */
   | 'platformFailure';

@@ -260,6 +260,16 @@ test('an ios location alarm locks the reminders, survives an edit and is not cop
   ]);
 });
 
+test.each([
+  ['reject', 'platformFailure', 1],
+  ['rejectAfterEffect', 'unverifiedWrite', 2],
+])('an android duplicate with alarms and fault %s reports %s', async (fault, code, eventCount) => {
+  const { store, fake, details, getStoredEvents } = await openDentist('android');
+  fake.setFaultSelector(({ name }) => (name === 'createEvent' ? fault : undefined));
+  await expect(store.createEvent(buildCopy(details))).rejects.toMatchObject({ code });
+  expect(getStoredEvents()).toHaveLength(eventCount);
+});
+
 describe.each([
   ['a move', DENTIST, '2027-05-12', { calendarId: 'family' }],
   ['an edit of one occurrence', TRAINING, '2027-04-13', { title: 'Match' }],
