@@ -4,7 +4,7 @@ import type * as Sharing from 'expo-sharing';
 
 import type { FileExchange, TextFile } from './FileExchange';
 
-export interface FileModules {
+interface FileModules {
   getCacheFile: (fileName: string) => Pick<File, 'uri'> & { write: (content: string) => void };
   getFile: (uri: string) => Pick<File, 'size' | 'text'>;
   shareAsync: typeof Sharing.shareAsync;
