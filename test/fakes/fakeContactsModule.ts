@@ -6,7 +6,7 @@ import type { PlatformName } from '@/services/platform';
 
 import { createFakePermission, type FakePermission } from './fakePermission';
 
-export interface FakeContact {
+interface FakeContact {
   id: string;
   name: string;
   company?: string;
