@@ -20,7 +20,7 @@ import { SnackbarHost } from '@/components/ui/SnackbarHost';
 import { useOverlays } from '@/stores/overlays';
 
 import { rootNavigation, type StackParams } from './routes';
-import { renderInErrorBoundary } from './ScreenErrorBoundary';
+import { renderInErrorBoundary, ScreenErrorBoundary } from './ScreenErrorBoundary';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<StackParams>();
@@ -53,27 +53,30 @@ export function AppNavigator() {
       theme={navigationTheme}
       documentTitle={{ enabled: false }}
     >
-      <Portal.Host>
-        <ScreenLayer>
-          <PermissionGate>
-            <Stack.Navigator
-              screenOptions={{ headerShown: false }}
-              screenLayout={renderInErrorBoundary}
-            >
-              <Stack.Screen name="Tabs" component={TabNavigator} />
-              <Stack.Screen name="EventEditor" component={EventEditorScreen} />
-              <Stack.Screen name="NoteEditor" component={NoteEditorScreen} />
-              <Stack.Screen name="Calendars" component={CalendarsScreen} />
-              <Stack.Screen name="Search" component={SearchScreen} />
-              <Stack.Screen name="Settings" component={SettingsScreen} />
-              <Stack.Screen name="About" component={AboutScreen} />
-            </Stack.Navigator>
-            <AppLifecycle />
-          </PermissionGate>
-          <SnackbarHost />
-        </ScreenLayer>
-        <DialogHost />
-      </Portal.Host>
+      {/* Portal.Host renders sheets and dialogs outside the boundary of their screen. */}
+      <ScreenErrorBoundary>
+        <Portal.Host>
+          <ScreenLayer>
+            <PermissionGate>
+              <Stack.Navigator
+                screenOptions={{ headerShown: false }}
+                screenLayout={renderInErrorBoundary}
+              >
+                <Stack.Screen name="Tabs" component={TabNavigator} />
+                <Stack.Screen name="EventEditor" component={EventEditorScreen} />
+                <Stack.Screen name="NoteEditor" component={NoteEditorScreen} />
+                <Stack.Screen name="Calendars" component={CalendarsScreen} />
+                <Stack.Screen name="Search" component={SearchScreen} />
+                <Stack.Screen name="Settings" component={SettingsScreen} />
+                <Stack.Screen name="About" component={AboutScreen} />
+              </Stack.Navigator>
+              <AppLifecycle />
+            </PermissionGate>
+            <SnackbarHost />
+          </ScreenLayer>
+          <DialogHost />
+        </Portal.Host>
+      </ScreenErrorBoundary>
     </NavigationContainer>
   );
 }

@@ -7,15 +7,18 @@ import { ActionBar } from '@/components/ui/ActionBar';
 import { Screen } from '@/components/ui/Screen';
 import { StateView } from '@/components/ui/StateView';
 import { useToday } from '@/stores/clock';
+import { showDate } from '@/stores/displayedWeek';
 
-import { openWeek } from './routes';
+import { openWeek, rootNavigation } from './routes';
 
 function ScreenError({ resetErrorBoundary }: FallbackProps) {
   const { t } = useTranslation();
   const today = useToday();
 
   function returnToWeek() {
-    openWeek(today);
+    // The outermost boundary has unmounted the navigators, which mount again at Week.
+    if (rootNavigation.isReady()) openWeek(today);
+    else showDate(today);
     resetErrorBoundary();
   }
 
@@ -43,7 +46,11 @@ function ScreenError({ resetErrorBoundary }: FallbackProps) {
   );
 }
 
+export function ScreenErrorBoundary({ children }: { children: ReactElement }) {
+  return <ErrorBoundary FallbackComponent={ScreenError}>{children}</ErrorBoundary>;
+}
+
 /** The `screenLayout` of both navigators: a render error replaces only the screen that threw it. */
 export function renderInErrorBoundary({ children }: { children: ReactElement }) {
-  return <ErrorBoundary FallbackComponent={ScreenError}>{children}</ErrorBoundary>;
+  return <ScreenErrorBoundary>{children}</ScreenErrorBoundary>;
 }
