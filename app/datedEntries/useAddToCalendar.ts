@@ -4,6 +4,7 @@ import { selectCalendar, useReloadCalendarData } from '@/app/calendars/calendarQ
 import type { CalendarEvent, DeviceCalendar } from '@/domain/calendarEvent';
 import type { EntryExport } from '@/domain/datedEntry';
 import { useServices } from '@/services/Services';
+import { trackWrite } from '@/stores/pendingWrites';
 
 import { addEntryEvents, deleteEntryEvents, type WriteProgress } from './entryEventWrites';
 
@@ -30,7 +31,7 @@ export function useAddToCalendar(entryExport: EntryExport, onUndone: () => void)
   async function runExclusively(write: () => Promise<void>) {
     if (isWritingRef.current) return;
     isWritingRef.current = true;
-    await write();
+    await trackWrite(write());
     isWritingRef.current = false;
     setProgress(undefined);
     void reloadCalendarData();
