@@ -1,12 +1,13 @@
-import { createLocalDate, type DateRange } from './localDate';
+import { createLocalDate, type DateRange, type LocalDate } from './localDate';
 
 export function getYearRange(year: number): DateRange {
   return { startDate: createLocalDate(year, 1, 1), endDate: createLocalDate(year, 12, 31) };
 }
 
-export function findOverlappingRanges<Range extends DateRange>(
-  ranges: readonly Range[],
-  { startDate, endDate }: DateRange,
-): Range[] {
-  return ranges.filter((range) => range.startDate <= endDate && range.endDate >= startDate);
+export function isDateInRange(date: LocalDate, { startDate, endDate }: DateRange): boolean {
+  return startDate <= date && date <= endDate;
+}
+
+export function areRangesOverlapping(first: DateRange, second: DateRange): boolean {
+  return first.startDate <= second.endDate && first.endDate >= second.startDate;
 }

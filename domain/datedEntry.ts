@@ -1,6 +1,6 @@
 import type { EventFields } from './calendarEvent';
 import { getDateParts, type DateRange, type LocalDate } from './localDate';
-import { normalizeSearchText } from './searchText';
+import { matchesAnyName } from './searchText';
 
 /** A name in each of the app's languages. */
 export type LocalizedNames = Readonly<Record<'en' | 'de', string>>;
@@ -52,8 +52,5 @@ export function findNextEntryIndex(
 export function isDuplicateOfEntry({ title, timing }: EventFields, entry: DatedEntry): boolean {
   if (timing.kind !== 'allDay') return false;
   if (timing.startDate > entry.startDate || timing.endDate < entry.endDate) return false;
-  const normalizedTitle = normalizeSearchText(title.trim());
-  return Object.values(entry.names).some(
-    (name) => normalizeSearchText(name.trim()) === normalizedTitle,
-  );
+  return matchesAnyName(title, Object.values(entry.names));
 }

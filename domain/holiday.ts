@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 
+import { sortByKey } from './compareStrings';
 import type { LocalDate } from './localDate';
 import { localDateSchema } from './localDateSchema';
 
@@ -86,9 +87,7 @@ export function selectRegionHolidays(
     const key = getHolidayKey(holiday);
     rowsByKey.set(key, [holiday, ...(rowsByKey.get(key) ?? [])]);
   }
-  return [...rowsByKey]
-    .sort(([firstKey], [secondKey]) => (firstKey < secondKey ? -1 : 1))
-    .map(([, rows]) => mergeHolidayRows(rows));
+  return sortByKey([...rowsByKey], ([key]) => key).map(([, rows]) => mergeHolidayRows(rows));
 }
 
 export function isShownInWeek({ type }: RegionHoliday): boolean {

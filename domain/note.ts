@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 
+import { compareStrings } from './compareStrings';
 import { localDateSchema } from './localDateSchema';
 
 /** The form of `Date.prototype.toISOString`, in which string comparison is chronological. */
@@ -26,8 +27,8 @@ export type NotesById = Record<string, Note>;
 
 /** Returns a copy of `notes` with the latest `field` first. */
 export function sortNotes(notes: readonly Note[], field: 'createdAt' | 'updatedAt'): Note[] {
-  return [...notes].sort((first, second) => {
-    if (first[field] !== second[field]) return first[field] > second[field] ? -1 : 1;
-    return first.id < second.id ? -1 : 1;
-  });
+  return [...notes].sort(
+    (first, second) =>
+      compareStrings(second[field], first[field]) || compareStrings(first.id, second.id),
+  );
 }

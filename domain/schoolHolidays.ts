@@ -1,5 +1,6 @@
+import { sortByKey } from './compareStrings';
 import type { LocalizedNames } from './datedEntry';
-import { findOverlappingRanges, getYearRange } from './dateRange';
+import { areRangesOverlapping, getYearRange } from './dateRange';
 import type { DateRange, LocalDate } from './localDate';
 import { normalizeSearchText } from './searchText';
 
@@ -38,8 +39,8 @@ export function findSchoolHolidays(
   regionCode: string,
   range: DateRange,
 ): SchoolHoliday[] {
-  return findOverlappingRanges(table.holidays, range).filter(({ regionCodes }) =>
-    regionCodes.includes(regionCode),
+  return table.holidays.filter(
+    (holiday) => areRangesOverlapping(holiday, range) && holiday.regionCodes.includes(regionCode),
   );
 }
 
@@ -70,8 +71,5 @@ export function sortRegions(
     const countryKey = countryCode === firstCountryCode ? '' : countryName[language];
     return normalizeSearchText([countryKey, name[language], code].join('\t'));
   }
-  return regions
-    .map((region) => ({ region, sortKey: getSortKey(region) }))
-    .sort((a, b) => (a.sortKey < b.sortKey ? -1 : 1))
-    .map(({ region }) => region);
+  return sortByKey(regions, getSortKey);
 }

@@ -1,11 +1,7 @@
-import { normalizeSearchText } from './searchText';
+import { normalizeSearchText, splitWords } from './searchText';
 
 const LEADING_WORD_COUNT = 2;
 const EXCERPT_WORD_COUNT = 30;
-
-function splitWords(text: string): string[] {
-  return text.split(/\s+/).filter(Boolean);
-}
 
 /**
  * The part of `text` that explains a match: the words around the first word of `query` that

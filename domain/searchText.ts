@@ -24,8 +24,18 @@ export function normalizeSearchText(text: string): string {
     .replace(REPLACEABLE_PATTERN, (character) => REPLACEMENTS[character] ?? character);
 }
 
+export function splitWords(text: string): string[] {
+  return text.split(/\s+/).filter(Boolean);
+}
+
+/** Whether `title` equals one of `names`, ignoring case, accents and surrounding whitespace. */
+export function matchesAnyName(title: string, names: readonly string[]): boolean {
+  const normalizedTitle = normalizeSearchText(title.trim());
+  return names.some((name) => normalizeSearchText(name.trim()) === normalizedTitle);
+}
+
 /** The returned predicate takes normalized text and requires every word of `query`, in any order. */
 export function createSearchPredicate(query: string): (normalizedText: string) => boolean {
-  const terms = normalizeSearchText(query).split(/\s+/).filter(Boolean);
+  const terms = splitWords(normalizeSearchText(query));
   return (normalizedText) => terms.every((term) => normalizedText.includes(term));
 }

@@ -1,6 +1,6 @@
 import moment from 'moment';
 
-import { addDays, getUtcMidnightMs, toUtcDate, type LocalDate } from './localDate';
+import { addDays, getUtcMidnightMs, toUtcDate, type DateRange, type LocalDate } from './localDate';
 
 export const FIRST_WEEKDAYS = ['mon', 'sun'] as const;
 export type FirstWeekday = (typeof FIRST_WEEKDAYS)[number];
@@ -19,6 +19,10 @@ export function getWeekStart(date: LocalDate, firstWeekday: FirstWeekday): Local
 
 export function getWeekEnd(weekStart: LocalDate): LocalDate {
   return addDays(weekStart, DAYS_PER_WEEK - 1);
+}
+
+export function getWeekRange(weekStart: LocalDate): DateRange {
+  return { startDate: weekStart, endDate: getWeekEnd(weekStart) };
 }
 
 export function addWeeks(date: LocalDate, weekCount: number): LocalDate {

@@ -1,5 +1,6 @@
 import type { CalendarEvent, EventTiming } from './calendarEvent';
 import { compareStrings } from './compareStrings';
+import { isDateInRange } from './dateRange';
 import type {
   BirthdayAnnotation,
   HolidayAnnotation,
@@ -9,7 +10,7 @@ import type {
   SchoolHolidayAnnotation,
 } from './dayAnnotations';
 import { addDays, toInstantMs, type LocalDate } from './localDate';
-import { normalizeSearchText } from './searchText';
+import { matchesAnyName } from './searchText';
 import { getWeekDates } from './week';
 
 interface WeekSources {
@@ -53,17 +54,16 @@ function getDayEvents(events: readonly CalendarEvent[], date: LocalDate): Calend
   return events
     .filter(({ timing }) =>
       timing.kind === 'allDay'
-        ? timing.startDate <= date && date <= timing.endDate
+        ? isDateInRange(date, timing)
         : timing.startMs < dayEndMs && (timing.endMs > dayStartMs || timing.startMs >= dayStartMs),
     )
     .sort(compareEvents);
 }
 
 function hasMatchingAllDayEvent(holiday: HolidayAnnotation, events: CalendarEvent[]): boolean {
-  const names = [holiday.name, ...holiday.alternativeNames].map(normalizeSearchText);
+  const names = [holiday.name, ...holiday.alternativeNames];
   return events.some(
-    ({ timing, title }) =>
-      timing.kind === 'allDay' && names.includes(normalizeSearchText(title.trim())),
+    ({ timing, title }) => timing.kind === 'allDay' && matchesAnyName(title, names),
   );
 }
 
@@ -79,9 +79,7 @@ export function buildWeekModel(weekStart: LocalDate, sources: WeekSources): DayM
         (holiday) => isOnDate(holiday) && !hasMatchingAllDayEvent(holiday, events),
       ),
       isPublicHoliday: sources.holidays.some(isOnDate),
-      schoolHolidays: sources.schoolHolidays.filter(
-        ({ startDate, endDate }) => startDate <= date && date <= endDate,
-      ),
+      schoolHolidays: sources.schoolHolidays.filter((holiday) => isDateInRange(date, holiday)),
       moonPhase: sources.moonPhases.find(isOnDate)?.phase,
       birthdays: sources.birthdays.filter(isOnDate),
       notes: sources.notes.filter(isOnDate),

@@ -3,6 +3,7 @@ import { useCallback } from 'react';
 import { shallow } from 'zustand/shallow';
 
 import { usePermission } from '@/app/permissions/usePermission';
+import { DEVICE_QUERY_KEY } from '@/app/shell/createQueryClient';
 import type { DeviceCalendar } from '@/domain/calendarEvent';
 import { reconcileSelection } from '@/domain/calendarSelection';
 import type { CalendarStore } from '@/services/calendar/CalendarStore';
@@ -10,7 +11,7 @@ import { useServices } from '@/services/Services';
 import { updateSettings, useSettings } from '@/stores/settings';
 
 /** The prefix of every query that reads the device's calendars, including the permission. */
-export const CALENDAR_QUERY_KEY = ['device', 'calendar'] as const;
+export const CALENDAR_QUERY_KEY = [...DEVICE_QUERY_KEY, 'calendar'] as const;
 
 /** The `meta` of a calendar query that is too costly to repeat on the minute tick. */
 export const UNPOLLED_QUERY_META = { isPolled: false };

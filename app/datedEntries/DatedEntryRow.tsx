@@ -5,6 +5,7 @@ import { openWeek } from '@/app/navigation/routes';
 import { DateRow } from '@/components/common/DateRow';
 import { useFormatters } from '@/components/useFormatters';
 import type { DatedEntry } from '@/domain/datedEntry';
+import { isDateInRange } from '@/domain/dateRange';
 import { countDaysBetween, getDateParts, type LocalDate } from '@/domain/localDate';
 import { useToday } from '@/stores/clock';
 
@@ -24,7 +25,7 @@ export function DatedEntryRow({ entry, year, isNext, glyph }: DatedEntryRowProps
   const today = useToday();
   const { startDate, endDate, names, detail } = entry;
   const isPeriod = endDate > startDate;
-  const isRunning = startDate <= today && today <= endDate;
+  const isRunning = isDateInRange(today, entry);
 
   function formatShortDate(date: LocalDate): string {
     const dateYear = getDateParts(date).year;

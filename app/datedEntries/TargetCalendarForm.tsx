@@ -1,16 +1,15 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CalendarAccessPlaceholder } from '@/app/calendars/CalendarAccessPlaceholder';
 import { useCalendars } from '@/app/calendars/calendarQueries';
-import { LocalCalendarOffer } from '@/app/events/LocalCalendarOffer';
+import { getCalendarOption } from '@/app/calendars/getCalendarOption';
+import { WritableCalendarPlaceholder } from '@/app/events/WritableCalendarPlaceholder';
 import { usePermission } from '@/app/permissions/usePermission';
 import { AppButton } from '@/components/common/AppButton';
 import { AppText } from '@/components/common/AppText';
 import { OptionRow } from '@/components/common/OptionRow';
 import { ActionBar } from '@/components/ui/ActionBar';
 import { ScrollColumn } from '@/components/ui/ScrollColumn';
-import { StateView } from '@/components/ui/StateView';
 import type { DeviceCalendar } from '@/domain/calendarEvent';
 import { getDefaultCalendar } from '@/domain/eventDraft';
 import { useSettings } from '@/stores/settings';
@@ -30,7 +29,7 @@ export function TargetCalendarForm({
 }: TargetCalendarFormProps) {
   const { t } = useTranslation();
   const isGranted = usePermission('calendar').status === 'granted';
-  const { data: allCalendars, isError, refetch } = useCalendars();
+  const { data: allCalendars } = useCalendars();
   const { selectedCalendarIds, lastUsedCalendarId } = useSettings();
   const [chosenCalendarId, setChosenCalendarId] = useState<string>();
   // Android returns no events of a hidden calendar, so duplicates in it could not be detected.
@@ -42,25 +41,14 @@ export function TargetCalendarForm({
     getDefaultCalendar(calendars, selectedCalendarIds, lastUsedCalendarId);
 
   function renderContent() {
-    if (!isGranted) return <CalendarAccessPlaceholder />;
-    if (!allCalendars && isError) {
-      const action = { label: t('common.retry'), onPress: () => void refetch() };
-      return (
-        <StateView illustration="warning" message={t('calendars.readFailed')} action={action} />
-      );
-    }
-    if (!allCalendars)
-      return <StateView illustration="diary" message={t('common.loading')} isLoading />;
-    if (!targetCalendar) return <LocalCalendarOffer />;
+    if (!isGranted || !targetCalendar) return <WritableCalendarPlaceholder />;
     return (
       <ScrollColumn>
-        {calendars.map(({ id, title, accountName, color }) => (
+        {calendars.map(getCalendarOption).map(({ value: id, ...content }) => (
           <OptionRow
             key={id}
             role="radio"
-            label={title || t('common.noTitle')}
-            description={accountName}
-            color={color}
+            {...content}
             isChecked={id === targetCalendar.id}
             onPress={() => setChosenCalendarId(id)}
           />

@@ -1,3 +1,4 @@
+import { getErrorCode } from '@/app/events/calendarFailures';
 import type { CalendarEvent } from '@/domain/calendarEvent';
 import {
   getEventNotes,
@@ -5,7 +6,7 @@ import {
   type DatedEntry,
   type EntryExport,
 } from '@/domain/datedEntry';
-import { CalendarError, type CalendarStore } from '@/services/calendar/CalendarStore';
+import type { CalendarStore } from '@/services/calendar/CalendarStore';
 
 export interface WriteProgress {
   completedCount: number;
@@ -77,8 +78,7 @@ export async function deleteEntryEvents(
     try {
       await calendarStore.deleteEvent(event, 'single');
     } catch (error) {
-      const isMissing = error instanceof CalendarError && error.code === 'eventNotFound';
-      if (!isMissing) remainingEvents.push(event);
+      if (getErrorCode(error) !== 'eventNotFound') remainingEvents.push(event);
     }
   }
   return remainingEvents;

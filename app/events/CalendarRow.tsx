@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { getCalendarOption } from '@/app/calendars/getCalendarOption';
 import { SelectRow } from '@/components/common/SelectRow';
 import { OptionList } from '@/components/ui/OptionList';
 import type { DeviceCalendar } from '@/domain/calendarEvent';
@@ -26,13 +27,12 @@ export function CalendarRow({ editor, calendars }: CalendarRowProps) {
   const calendar = calendars.find(({ id }) => id === draft.calendarId);
   const lockReason = getLockReason(editor);
   const hiddenHint = calendar?.isHiddenBySystem ? t('events.calendar.hiddenBySystem') : undefined;
-  const getLabel = ({ title }: DeviceCalendar) => title || t('common.noTitle');
 
   return (
     <>
       <SelectRow
         label={t('events.fields.calendar')}
-        value={calendar ? getLabel(calendar) : t('events.calendar.choose')}
+        value={calendar ? getCalendarOption(calendar).label : t('events.calendar.choose')}
         color={calendar?.color}
         // An edit that was made before the details arrived must stay revertible.
         isLocked={!!lockReason && !edits.calendarId}
@@ -45,12 +45,7 @@ export function CalendarRow({ editor, calendars }: CalendarRowProps) {
           title={t('events.fields.calendar')}
           options={calendars
             .filter(({ allowsModifications }) => allowsModifications)
-            .map((option) => ({
-              value: option.id,
-              label: getLabel(option),
-              description: option.accountName,
-              color: option.color,
-            }))}
+            .map(getCalendarOption)}
           selectedValue={draft.calendarId}
           onSelect={(calendarId) => {
             changeDraft({ calendarId });

@@ -1,13 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CalendarAccessPlaceholder } from '@/app/calendars/CalendarAccessPlaceholder';
 import { useCalendars } from '@/app/calendars/calendarQueries';
 import type { StackScreenProps } from '@/app/navigation/routes';
 import { usePermission } from '@/app/permissions/usePermission';
 import { ActionBar } from '@/components/ui/ActionBar';
 import { Screen } from '@/components/ui/Screen';
-import { StateView } from '@/components/ui/StateView';
 import { useFormatters } from '@/components/useFormatters';
 import { getTimingDates } from '@/domain/calendarEvent';
 import { hasEdits, validateDraft } from '@/domain/eventDraft';
@@ -15,16 +13,16 @@ import { hasEdits, validateDraft } from '@/domain/eventDraft';
 import { EditorButtons } from './EditorButtons';
 import { EditorNotices } from './EditorNotices';
 import { EventForm } from './EventForm';
-import { LocalCalendarOffer } from './LocalCalendarOffer';
 import { ReadOnlyEvent } from './ReadOnlyEvent';
 import { useEventEditor } from './useEventEditor';
+import { WritableCalendarPlaceholder } from './WritableCalendarPlaceholder';
 
 export function EventEditorScreen(props: StackScreenProps<'EventEditor'>) {
   const { navigation, route } = props;
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const isGranted = usePermission('calendar').status === 'granted';
-  const { data: loadedCalendars, isError, refetch } = useCalendars();
+  const { data: loadedCalendars } = useCalendars();
   const calendars = loadedCalendars ?? [];
   const editor = useEventEditor(props, calendars);
   const { draft, edits, isNew } = editor;
@@ -40,19 +38,6 @@ export function EventEditorScreen(props: StackScreenProps<'EventEditor'>) {
     const needsWrite = isNew || hasEdits(edits);
     if (needsWrite && validateDraft(draft).length > 0) setRefusedSaveCount(refusedSaveCount + 1);
     else editor.saveDraft();
-  }
-
-  function renderPlaceholder() {
-    if (!isGranted) return <CalendarAccessPlaceholder />;
-    if (loadedCalendars) return <LocalCalendarOffer />;
-    if (!isError) return <StateView illustration="diary" message={t('common.loading')} isLoading />;
-    return (
-      <StateView
-        illustration="warning"
-        message={t('calendars.readFailed')}
-        action={{ label: t('common.retry'), onPress: () => void refetch() }}
-      />
-    );
   }
 
   function renderEvent() {
@@ -81,7 +66,7 @@ export function EventEditorScreen(props: StackScreenProps<'EventEditor'>) {
         </ActionBar>
       }
     >
-      {showsEvent ? renderEvent() : renderPlaceholder()}
+      {showsEvent ? renderEvent() : <WritableCalendarPlaceholder />}
     </Screen>
   );
 }

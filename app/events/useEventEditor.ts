@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { selectCalendar, useReloadCalendarData } from '@/app/calendars/calendarQueries';
 import { openWeek, type StackScreenProps } from '@/app/navigation/routes';
 import { getTimingDates, type DeviceCalendar, type EventTiming } from '@/domain/calendarEvent';
+import { areRangesOverlapping } from '@/domain/dateRange';
 import { getEventChanges, hasEdits, trimDraft } from '@/domain/eventDraft';
-import { getWeekEnd, getWeekStart } from '@/domain/week';
+import { getWeekRange, getWeekStart } from '@/domain/week';
 import { useServices } from '@/services/Services';
 import { useDisplayedWeek } from '@/stores/displayedWeek';
 import { hasPendingDeletion } from '@/stores/pendingDeletions';
@@ -25,8 +26,9 @@ import { useStoredEvent, type StoredEvent } from './useStoredEvent';
 function openWeekOf(timing: EventTiming): void {
   const { anchorDate } = useDisplayedWeek.getState();
   const weekStart = getWeekStart(anchorDate, useSettings.getState().firstWeekday);
-  const { startDate, endDate } = getTimingDates(timing);
-  openWeek(startDate <= getWeekEnd(weekStart) && endDate >= weekStart ? anchorDate : startDate);
+  const eventRange = getTimingDates(timing);
+  const isDisplayed = areRangesOverlapping(eventRange, getWeekRange(weekStart));
+  openWeek(isDisplayed ? anchorDate : eventRange.startDate);
 }
 
 /** The state and the actions of the event editor. */

@@ -1,3 +1,4 @@
+import { sortByKey } from '@/domain/compareStrings';
 import type { HolidayCountry, HolidayRegion } from '@/domain/holidayRegion';
 import { normalizeSearchText } from '@/domain/searchText';
 import type { Language } from '@/locales/i18n';
@@ -27,8 +28,5 @@ export function sortRegions<Region extends HolidayRegion>(
   regions: readonly Region[],
   language: Language,
 ): Region[] {
-  return regions
-    .map((region) => ({ region, sortKey: normalizeSearchText(region.names[language]) }))
-    .sort((first, second) => (first.sortKey < second.sortKey ? -1 : 1))
-    .map(({ region }) => region);
+  return sortByKey(regions, ({ names }) => normalizeSearchText(names[language]));
 }

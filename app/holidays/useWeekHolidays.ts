@@ -2,10 +2,11 @@ import { useQueries } from '@tanstack/react-query';
 import { useCallback, useMemo } from 'react';
 
 import { useFormatters } from '@/components/useFormatters';
+import { isDateInRange } from '@/domain/dateRange';
 import type { HolidayAnnotation } from '@/domain/dayAnnotations';
 import { isShownInWeek, selectRegionHolidays, type Holiday } from '@/domain/holiday';
 import { getDateParts, type LocalDate } from '@/domain/localDate';
-import { getWeekEnd } from '@/domain/week';
+import { getWeekEnd, getWeekRange } from '@/domain/week';
 import { useServices } from '@/services/Services';
 import { useSettings } from '@/stores/settings';
 
@@ -32,10 +33,10 @@ export function useWeekHolidays(weekStart: LocalDate): readonly HolidayAnnotatio
   const createAnnotations = useCallback(
     (results: { data?: { holidays: Holiday[] } }[]): HolidayAnnotation[] => {
       if (!countryCode) return [];
-      const weekEnd = getWeekEnd(weekStart);
+      const weekRange = getWeekRange(weekStart);
       const weekHolidays = results
         .flatMap(({ data }) => data?.holidays ?? [])
-        .filter(({ date }) => date >= weekStart && date <= weekEnd);
+        .filter(({ date }) => isDateInRange(date, weekRange));
       return selectRegionHolidays(weekHolidays, subdivisionCode)
         .filter(isShownInWeek)
         .map((holiday) => {

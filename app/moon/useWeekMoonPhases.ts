@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import type { MoonPhaseAnnotation } from '@/domain/dayAnnotations';
 import type { LocalDate } from '@/domain/localDate';
 import { computeMoonPhases } from '@/domain/moonPhases';
-import { getWeekEnd } from '@/domain/week';
+import { getWeekRange } from '@/domain/week';
 import { useSettings } from '@/stores/settings';
 
 /** The result keeps its identity until `weekStart` or a moon setting changes. */
@@ -11,6 +11,6 @@ export function useWeekMoonPhases(weekStart: LocalDate): readonly MoonPhaseAnnot
   const method = useSettings(({ moonOn, moonMethod }) => (moonOn ? moonMethod : undefined));
   return useMemo(() => {
     if (!method) return [];
-    return computeMoonPhases({ startDate: weekStart, endDate: getWeekEnd(weekStart) }, method);
+    return computeMoonPhases(getWeekRange(weekStart), method);
   }, [weekStart, method]);
 }

@@ -1,7 +1,5 @@
-import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef } from 'react';
-
 import { RowList } from '@/components/ui/RowList';
+import { useScrollReset } from '@/components/useScrollReset';
 import type { Note } from '@/domain/note';
 
 import { NoteRow } from './NoteRow';
@@ -11,7 +9,6 @@ const renderNote = ({ item }: { item: Note }) => <NoteRow note={item} />;
 
 /** Scrolls to the top for a new `query`. */
 export function NoteList({ notes, query }: { notes: readonly Note[]; query: string }) {
-  const listRef = useRef<FlashListRef<Note>>(null);
-  useEffect(() => listRef.current?.scrollToOffset({ offset: 0 }), [query]);
+  const listRef = useScrollReset<Note>(query);
   return <RowList ref={listRef} data={notes} keyExtractor={getNoteId} renderItem={renderNote} />;
 }

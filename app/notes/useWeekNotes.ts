@@ -1,23 +1,25 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
+import { isDateInRange } from '@/domain/dateRange';
 import type { NoteAnnotation } from '@/domain/dayAnnotations';
-import { addDays, type LocalDate } from '@/domain/localDate';
+import type { LocalDate } from '@/domain/localDate';
 import { sortNotes, type NotesById } from '@/domain/note';
+import { getWeekRange } from '@/domain/week';
 import { useNotes } from '@/stores/notes';
 import type { NotesState } from '@/stores/notesStorage';
 
 const NO_ANNOTATIONS: NoteAnnotation[] = [];
 
 function createWeekSelector(weekStart: LocalDate): (state: NotesState) => NoteAnnotation[] {
-  const weekEnd = addDays(weekStart, 6);
+  const weekRange = getWeekRange(weekStart);
   let lastNotesById: NotesById | undefined;
   let annotations = NO_ANNOTATIONS;
   return ({ notesById }) => {
     if (notesById === lastNotesById) return annotations;
     lastNotesById = notesById;
     const weekNotes = Object.values(notesById).filter(
-      ({ date }) => date && date >= weekStart && date <= weekEnd,
+      ({ date }) => date && isDateInRange(date, weekRange),
     );
     annotations = replaceEqualDeep(
       annotations,

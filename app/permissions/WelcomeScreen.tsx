@@ -2,6 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { DEVICE_QUERY_KEY } from '@/app/shell/createQueryClient';
 import { useAppStateChange } from '@/app/shell/useAppStateChange';
 import { AppButton } from '@/components/common/AppButton';
 import { AppText } from '@/components/common/AppText';
@@ -28,7 +29,7 @@ export function WelcomeScreen({ onContinue }: { onContinue: () => void }) {
 
   // `AppLifecycle` rereads the permissions on every other screen, but mounts behind the gate.
   useAppStateChange((isForeground) => {
-    if (isForeground) void queryClient.invalidateQueries({ queryKey: ['device'] });
+    if (isForeground) void queryClient.invalidateQueries({ queryKey: DEVICE_QUERY_KEY });
   });
 
   const isCalendarAnswered = calendarStatus !== 'undetermined';

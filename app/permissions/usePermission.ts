@@ -1,6 +1,7 @@
 import { queryOptions, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
+import { DEVICE_QUERY_KEY } from '@/app/shell/createQueryClient';
 import type { ButtonAction } from '@/components/common/AppButton';
 import type { PermissionState } from '@/services/permission';
 import { useServices, type Services } from '@/services/Services';
@@ -16,7 +17,7 @@ function getGuardedService(services: Services, kind: PermissionKind) {
 
 export function getPermissionQuery(services: Services, kind: PermissionKind) {
   return queryOptions({
-    queryKey: ['device', kind, 'permission'],
+    queryKey: [...DEVICE_QUERY_KEY, kind, 'permission'],
     queryFn: () => getGuardedService(services, kind).getPermission(),
   });
 }

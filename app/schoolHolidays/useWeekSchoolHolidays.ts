@@ -4,7 +4,7 @@ import { useFormatters } from '@/components/useFormatters';
 import type { SchoolHolidayAnnotation } from '@/domain/dayAnnotations';
 import type { LocalDate } from '@/domain/localDate';
 import { findSchoolHolidays } from '@/domain/schoolHolidays';
-import { getWeekEnd } from '@/domain/week';
+import { getWeekRange } from '@/domain/week';
 import { useSettings } from '@/stores/settings';
 
 import { loadSchoolHolidayTable } from './loadSchoolHolidayTable';
@@ -17,8 +17,7 @@ export function useWeekSchoolHolidays(weekStart: LocalDate): readonly SchoolHoli
   );
   return useMemo(() => {
     if (!regionCode) return [];
-    const week = { startDate: weekStart, endDate: getWeekEnd(weekStart) };
-    return findSchoolHolidays(loadSchoolHolidayTable(), regionCode, week).map(
+    return findSchoolHolidays(loadSchoolHolidayTable(), regionCode, getWeekRange(weekStart)).map(
       ({ startDate, endDate, name }) => ({ startDate, endDate, name: name[language] }),
     );
   }, [weekStart, regionCode, language]);

@@ -12,6 +12,7 @@ import { showDialog } from '@/stores/dialog';
 import { useSettingsFailure } from '@/stores/settings';
 import { expireUndoOffer, showMessage } from '@/stores/snackbar';
 
+import { DEVICE_QUERY_KEY } from './createQueryClient';
 import { useAppStateChange } from './useAppStateChange';
 import { useTimeZoneReload } from './useTimeZoneReload';
 
@@ -24,7 +25,7 @@ function useForegroundRefresh(): void {
     focusManager.setFocused(isForeground);
     if (isForeground) {
       setForegroundCount((count) => count + 1);
-      void queryClient.invalidateQueries({ queryKey: ['device'] });
+      void queryClient.invalidateQueries({ queryKey: DEVICE_QUERY_KEY });
     } else {
       expireUndoOffer();
     }

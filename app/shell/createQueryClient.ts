@@ -1,9 +1,9 @@
 import { QueryClient } from '@tanstack/react-query';
 
-/**
- * Device reads stay fresh until they are invalidated: by a write, by a change signal of the OS, or,
- * for every key that starts with `device`, by a return to the foreground.
- */
+/** The prefix of every query that a return to the foreground invalidates. */
+export const DEVICE_QUERY_KEY = ['device'] as const;
+
+/** Device reads stay fresh until a write or a change signal of the OS invalidates them. */
 export function createQueryClient(): QueryClient {
   return new QueryClient({
     defaultOptions: {

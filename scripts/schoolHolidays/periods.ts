@@ -1,4 +1,4 @@
-import { findOverlappingRanges } from '@/domain/dateRange';
+import { areRangesOverlapping } from '@/domain/dateRange';
 import { countDaysBetween, getDateParts, isLocalDate, type LocalDate } from '@/domain/localDate';
 import type { SchoolHoliday } from '@/domain/schoolHolidays';
 
@@ -54,9 +54,9 @@ export function assertPlausiblePeriods(periods: readonly Period[]): void {
     if (dayCount < min || dayCount > max) {
       throw new Error(`${description} has ${dayCount} days, expected ${min} to ${max}`);
     }
-    const conflictingPeriod = findOverlappingRanges(periods, period).find((other) =>
-      isConflictingOverlap(period, other),
-    );
+    const conflictingPeriod = periods
+      .filter((other) => areRangesOverlapping(other, period))
+      .find((other) => isConflictingOverlap(period, other));
     if (conflictingPeriod) {
       throw new Error(`${description} overlaps row ${conflictingPeriod.rowId}`);
     }
