@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { AppButton } from '@/components/common/AppButton';
 import { AppText } from '@/components/common/AppText';
@@ -17,6 +17,13 @@ interface YearStepperProps {
 
 export function YearStepper({ year, onChangeYear, isFlexible }: YearStepperProps) {
   const { t } = useTranslation();
+
+  function selectYear(selectedYear: number) {
+    onChangeYear(selectedYear);
+    // A native `Text` ignores `aria-live`.
+    AccessibilityInfo.announceForAccessibility(String(selectedYear));
+  }
+
   return (
     <View style={[styles.stepper, isFlexible && styles.flexible]}>
       <AppButton
@@ -24,7 +31,7 @@ export function YearStepper({ year, onChangeYear, isFlexible }: YearStepperProps
         label={t('datedEntries.previousYear')}
         isIconOnly
         isDisabled={year <= MIN_YEAR}
-        onPress={() => onChangeYear(year - 1)}
+        onPress={() => selectYear(year - 1)}
         testID="previous-year-button"
       />
       <AppText weight="semibold" aria-live="polite" testID="list-year">
@@ -35,7 +42,7 @@ export function YearStepper({ year, onChangeYear, isFlexible }: YearStepperProps
         label={t('datedEntries.nextYear')}
         isIconOnly
         isDisabled={year >= MAX_YEAR}
-        onPress={() => onChangeYear(year + 1)}
+        onPress={() => selectYear(year + 1)}
         testID="next-year-button"
       />
     </View>
