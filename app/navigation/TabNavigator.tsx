@@ -11,6 +11,7 @@ import { NotesScreen } from '@/app/notes/NotesScreen';
 import { SchoolHolidaysScreen } from '@/app/schoolHolidays/SchoolHolidaysScreen';
 import { WeekScreen } from '@/app/week/WeekScreen';
 import { Icon } from '@/components/common/Icon';
+import { getInertProps } from '@/components/inertProps';
 import { Background } from '@/components/ui/Background';
 import { TabBar } from '@/components/ui/TabBar';
 
@@ -45,9 +46,13 @@ const TABS = [
 
 /** Scenes are transparent, and a browser keeps drawing the inactive ones behind the active one. */
 function TabScene({ children }: { children: ReactNode }) {
-  const opacity = useIsFocused() ? 1 : 0;
+  const isFocused = useIsFocused();
   return (
-    <View collapsable={false} style={{ flex: 1, opacity }}>
+    <View
+      collapsable={false}
+      style={{ flex: 1, opacity: isFocused ? 1 : 0 }}
+      {...getInertProps(!isFocused)}
+    >
       {children}
     </View>
   );

@@ -40,7 +40,7 @@ export function DaySheet({ date, actions }: { date: LocalDate; actions: WeekActi
         .filter(Boolean)
         .join(' · '),
       onPress: () => actions.openEvent(event),
-      onLongPress: () => actions.deleteEvent(event),
+      onDelete: () => actions.deleteEvent(event),
       testID: 'day-sheet-event',
     };
   }

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
@@ -10,16 +11,27 @@ export interface DaySheetRowProps {
   title: string;
   detail: string;
   onPress: () => void;
-  onLongPress?: () => void;
+  /** Called for a long press and for the screen reader's Delete action. */
+  onDelete?: () => void;
   testID?: string;
 }
 
-export function DaySheetRow({ glyph, title, detail, ...pressableProps }: DaySheetRowProps) {
+export function DaySheetRow({
+  glyph,
+  title,
+  detail,
+  onDelete,
+  ...pressableProps
+}: DaySheetRowProps) {
+  const { t } = useTranslation();
   const styles = useStyles();
   return (
     <Pressable
       role="button"
       aria-label={`${title}, ${detail}`}
+      accessibilityActions={onDelete && [{ name: 'delete', label: t('common.delete') }]}
+      onAccessibilityAction={onDelete}
+      onLongPress={onDelete}
       style={({ pressed }) => [styles.row, pressed && styles.pressed]}
       {...pressableProps}
     >
