@@ -18,6 +18,7 @@ import { usePermission } from './usePermission';
 
 /** The window height, divided by the font scale, that fits the drawing above both requests. */
 const MIN_ILLUSTRATED_HEIGHT = 740;
+const MAX_TEXT_WIDTH = 310;
 
 export function WelcomeScreen({ onContinue }: { onContinue: () => void }) {
   const { t } = useTranslation();
@@ -37,7 +38,9 @@ export function WelcomeScreen({ onContinue }: { onContinue: () => void }) {
   const introduction = (
     <View style={styles.introduction}>
       {isIllustrated && <Illustration name="diary" size={168} />}
-      <AppText style={styles.privacy}>{t('permissions.privacy')}</AppText>
+      <AppText style={[styles.privacy, { maxWidth: MAX_TEXT_WIDTH * fontScale }]}>
+        {t('permissions.privacy')}
+      </AppText>
     </View>
   );
   return (
@@ -74,5 +77,5 @@ const styles = StyleSheet.create({
     gap: SPACING.large,
     padding: SPACING.large,
   },
-  privacy: { maxWidth: 310, textAlign: 'center' },
+  privacy: { width: '100%', textAlign: 'center' },
 });

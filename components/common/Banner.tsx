@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { useSharedStyles } from '@/components/theme/sharedStyles';
-import { createStylesHook } from '@/components/theme/theme';
+import { createStylesHook, getTextStyle } from '@/components/theme/theme';
 import { useAnnouncement } from '@/components/useAnnouncement';
 import { SPACING } from '@/constants/layout';
 
@@ -30,6 +30,7 @@ export function Banner({ kind, message, action, testID }: BannerProps) {
           name={isError ? 'alert-circle-outline' : 'information-outline'}
           size={18}
           tone={tone}
+          style={styles.icon}
         />
         <AppText
           variant="detail"
@@ -47,6 +48,7 @@ export function Banner({ kind, message, action, testID }: BannerProps) {
 
 const useStyles = createStylesHook((theme) => ({
   banner: { padding: SPACING.large, gap: SPACING.medium },
+  icon: { lineHeight: getTextStyle('detail', Math.max(1, theme.fontScale)).lineHeight },
   error: { borderColor: theme.accent },
   content: { flexDirection: 'row', gap: SPACING.medium },
 }));

@@ -1,14 +1,17 @@
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 
 import { useSharedStyles } from '@/components/theme/sharedStyles';
-import { createStylesHook } from '@/components/theme/theme';
+import { createStylesHook, useTheme } from '@/components/theme/theme';
 import { useFormatters } from '@/components/useFormatters';
 import { SPACING } from '@/constants/layout';
 import type { LocalDate } from '@/domain/localDate';
 
 import { AppText } from './AppText';
 import { Chip } from './Chip';
+
+/** The window width, divided by the font scale, below which the date moves above the title. */
+const MIN_INLINE_WIDTH = 220;
 
 interface DateRowProps {
   date: LocalDate;
@@ -38,20 +41,27 @@ export function DateRow({
   const sharedStyles = useSharedStyles();
   const styles = useStyles();
   const { day, shortMonth } = useFormatters().getDateFields(date);
+  const { fontScale } = useTheme();
+  const isInline = useWindowDimensions().width / fontScale >= MIN_INLINE_WIDTH;
   return (
     <Pressable
       role="button"
       testID={testID}
       onPress={() => onPress()}
-      style={({ pressed }) => [sharedStyles.card, styles.row, pressed && sharedStyles.pressed]}
+      style={({ pressed }) => [
+        sharedStyles.card,
+        isInline ? styles.row : styles.stackedRow,
+        pressed && sharedStyles.pressed,
+      ]}
     >
-      <View style={styles.date}>
+      <View style={isInline ? styles.date : styles.stackedDate}>
         <AppText weight="semibold">{day}</AppText>
-        <AppText variant="caption" tone="textSecondary">
+        <AppText variant="caption" tone="textSecondary" style={!isInline && sharedStyles.fill}>
           {shortMonth}
         </AppText>
+        {!isInline && glyph}
       </View>
-      <View style={styles.content}>
+      <View style={[styles.content, isInline && sharedStyles.fill]}>
         <View style={styles.text}>
           <AppText style={styles.title}>{title}</AppText>
           <AppText variant="detail" tone="textSecondary">
@@ -65,7 +75,7 @@ export function DateRow({
             <AppText variant="detail">{status}</AppText>
           ))}
       </View>
-      {glyph}
+      {isInline && glyph}
     </Pressable>
   );
 }
@@ -86,8 +96,15 @@ const useStyles = createStylesHook((theme) => ({
     borderRightWidth: 1,
     borderColor: theme.strongTint,
   },
+  stackedRow: { gap: SPACING.tiny, paddingVertical: 7, paddingHorizontal: SPACING.large },
+  stackedDate: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.medium,
+    borderBottomWidth: 1,
+    borderColor: theme.strongTint,
+  },
   content: {
-    flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

@@ -37,5 +37,5 @@ const useStyles = createStylesHook((theme) => ({
     paddingVertical: SPACING.small,
   },
   pressed: { backgroundColor: theme.tint },
-  value: { flex: 1 },
+  value: { flex: 1, minWidth: 0, textAlign: 'left' },
 }));

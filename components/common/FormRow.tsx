@@ -9,8 +9,6 @@ import { SPACING } from '@/constants/layout';
 import { AppText } from './AppText';
 
 const LABEL_WIDTH = 98;
-/** The window width, divided by the font scale, below which the label moves above the value. */
-const MIN_INLINE_WIDTH = 300;
 
 export interface FormRowProps {
   label: string;
@@ -21,18 +19,25 @@ export interface FormRowProps {
   style?: StyleProp<ViewStyle>;
 }
 
+interface FormRowLayoutProps extends FormRowProps {
+  /** The window width, divided by the font scale, below which the label moves above the value. */
+  minInlineWidth?: number;
+  children: ReactNode;
+}
+
 /** A tinted label, a rule and the value. `children` are laid out in a row without padding. */
 export function FormRow({
   label,
   hint,
   error,
   style,
+  minInlineWidth = 300,
   children,
-}: FormRowProps & { children: ReactNode }) {
+}: FormRowLayoutProps) {
   const sharedStyles = useSharedStyles();
   const styles = useStyles();
   const { fontScale } = useTheme();
-  const isInline = useWindowDimensions().width / fontScale >= MIN_INLINE_WIDTH;
+  const isInline = useWindowDimensions().width / fontScale >= minInlineWidth;
   const message = error ?? hint;
   useAnnouncement(error);
   return (

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppButton } from '@/components/common/AppButton';
+import { WindowFontScaleLimit } from '@/components/theme/WindowFontScaleLimit';
 import { SPACING } from '@/constants/layout';
 
 interface ActionBarProps {
@@ -16,17 +17,19 @@ export function ActionBar({ onBack, children }: ActionBarProps) {
   const { t } = useTranslation();
   return (
     <View style={styles.bar}>
-      {onBack && (
-        <AppButton
-          icon="chevron-left"
-          label={t('common.back')}
-          isIconOnly={!!children}
-          isFlexible={!children}
-          onPress={onBack}
-          testID="back-button"
-        />
-      )}
-      {children}
+      <WindowFontScaleLimit>
+        {onBack && (
+          <AppButton
+            icon="chevron-left"
+            label={t('common.back')}
+            isIconOnly={!!children}
+            isFlexible={!children}
+            onPress={onBack}
+            testID="back-button"
+          />
+        )}
+        {children}
+      </WindowFontScaleLimit>
     </View>
   );
 }

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/common/AppText';
 import { useSharedStyles } from '@/components/theme/sharedStyles';
+import { WindowFontScaleLimit } from '@/components/theme/WindowFontScaleLimit';
 import { SPACING } from '@/constants/layout';
 
 import { Background } from './Background';
@@ -35,14 +36,16 @@ export function Screen({ title, subtitle, footer, children, testID }: ScreenProp
     <KeyboardAvoidingView behavior="padding" testID={testID} style={[sharedStyles.fill, margins]}>
       <View style={[sharedStyles.column, styles.content]}>
         <View style={styles.header}>
-          <AppText role="heading" aria-level={1} variant="title">
-            {title}
-          </AppText>
-          {!!subtitle && (
-            <AppText variant="detail" tone="textSecondary" numberOfLines={2}>
-              {subtitle}
+          <WindowFontScaleLimit>
+            <AppText role="heading" aria-level={1} variant="title">
+              {title}
             </AppText>
-          )}
+            {!!subtitle && (
+              <AppText variant="detail" tone="textSecondary" numberOfLines={2}>
+                {subtitle}
+              </AppText>
+            )}
+          </WindowFontScaleLimit>
         </View>
         <View style={styles.body}>{children}</View>
         {!!footer && <View style={styles.footer}>{footer}</View>}

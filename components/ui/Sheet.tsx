@@ -6,7 +6,7 @@ import { AppText } from '@/components/common/AppText';
 import { useSharedStyles } from '@/components/theme/sharedStyles';
 import { createStylesHook } from '@/components/theme/theme';
 import { useIsLandscape } from '@/components/useIsLandscape';
-import { SPACING } from '@/constants/layout';
+import { MAX_CONTENT_WIDTH, SPACING } from '@/constants/layout';
 
 import { FadeInView } from './FadeInView';
 import { Overlay } from './Overlay';
@@ -50,7 +50,7 @@ export function Sheet({ title, onDismiss, children, testID }: SheetProps) {
 const useStyles = createStylesHook((theme) => ({
   sheet: {
     width: '100%',
-    maxWidth: 480,
+    maxWidth: Math.min(480 * Math.max(1, theme.fontScale), MAX_CONTENT_WIDTH),
     flexShrink: 1,
     alignSelf: 'center',
     padding: SPACING.large,

@@ -97,9 +97,10 @@ const useStyles = createStylesHook((theme) => ({
     flexGrow: 1,
     flexBasis: 120 * theme.fontScale,
     minWidth: 0,
-    maxWidth: '95%',
+    maxWidth: '100%',
     marginVertical: SPACING.medium,
-    marginLeft: 14,
+    paddingLeft: 14,
+    paddingRight: SPACING.small,
   },
   action: { minHeight: 48, alignSelf: 'stretch', justifyContent: 'center', paddingHorizontal: 14 },
 }));

@@ -1,13 +1,16 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, useWindowDimensions } from 'react-native';
 
 import { AppButton, type ButtonAction } from '@/components/common/AppButton';
 import { AppText } from '@/components/common/AppText';
 import { Illustration, type IllustrationName } from '@/components/icons/Illustration';
-import { useTheme } from '@/components/theme/theme';
+import { createStylesHook, useTheme } from '@/components/theme/theme';
 import { SPACING } from '@/constants/layout';
 
 import { ScrollColumn } from './ScrollColumn';
+
+/** The window height, divided by the font scale, that fits the drawing above the action. */
+const MIN_ILLUSTRATED_HEIGHT = 440;
 
 interface StateViewProps {
   illustration: IllustrationName;
@@ -30,13 +33,15 @@ export function StateView({
   testID,
 }: StateViewProps) {
   const theme = useTheme();
+  const styles = useStyles();
+  const isIllustrated = useWindowDimensions().height / theme.fontScale >= MIN_ILLUSTRATED_HEIGHT;
   return (
     <ScrollColumn
       testID={testID}
       tabIndex={action ? undefined : 0}
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[styles.content, !isIllustrated && styles.compactContent]}
     >
-      <Illustration name={illustration} />
+      {isIllustrated && <Illustration name={illustration} />}
       <AppText weight="medium" style={styles.text}>
         {message}
       </AppText>
@@ -52,13 +57,14 @@ export function StateView({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStylesHook((theme) => ({
   content: {
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.large,
     padding: SPACING.huge,
   },
-  text: { textAlign: 'center', width: '100%', maxWidth: 440 },
+  compactContent: { padding: SPACING.tiny },
+  text: { textAlign: 'center', width: '100%', maxWidth: 440 * theme.fontScale },
   action: { minWidth: 160, maxWidth: '100%' },
-});
+}));
