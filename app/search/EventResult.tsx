@@ -5,6 +5,7 @@ import { openWeek } from '@/app/navigation/routes';
 import { getTimingTexts } from '@/app/week/entryTexts';
 import { ColorDot } from '@/components/common/ColorDot';
 import { Icon } from '@/components/common/Icon';
+import { joinDetails } from '@/components/joinDetails';
 import { useFormatters } from '@/components/useFormatters';
 import type { CalendarEvent, DeviceCalendar } from '@/domain/calendarEvent';
 import type { LocalDate } from '@/domain/localDate';
@@ -39,7 +40,7 @@ export const EventResult = memo(function EventResult({
     <ResultCard
       marker={calendar && <ColorDot color={calendar.color} size={10} />}
       title={title || t('common.noTitle')}
-      details={[[timingText, calendar?.title, location].filter(Boolean).join(' · '), excerpt]}
+      details={[joinDetails([timingText, calendar?.title, location]), excerpt]}
       glyph={event.seriesRole !== 'none' && <Icon name="repeat" size={16} tone="textSecondary" />}
       accessibilityHint={formatters.formatDate(date, 'long')}
       onPress={() => openWeek(date, event.key)}

@@ -9,6 +9,7 @@ import { AppButton } from '@/components/common/AppButton';
 import { ColorDot } from '@/components/common/ColorDot';
 import { Icon } from '@/components/common/Icon';
 import { MoonGlyph } from '@/components/icons/MoonGlyph';
+import { joinDetails } from '@/components/joinDetails';
 import { StateView } from '@/components/ui/StateView';
 import { useFormatters } from '@/components/useFormatters';
 import type { CalendarEvent } from '@/domain/calendarEvent';
@@ -31,14 +32,12 @@ export function DaySheet({ date, actions }: { date: LocalDate; actions: WeekActi
     return {
       glyph: calendar && <ColorDot color={calendar.color} size={12} />,
       title: event.title.trim() || t('common.noTitle'),
-      detail: [
+      detail: joinDetails([
         description,
         event.location,
         calendar?.title,
         event.seriesRole !== 'none' && t('week.repeats'),
-      ]
-        .filter(Boolean)
-        .join(' · '),
+      ]),
       onPress: () => actions.openEvent(event),
       onDelete: () => actions.deleteEvent(event),
       testID: 'day-sheet-event',
