@@ -26,7 +26,7 @@ export function HolidayRegionList({ scope, onClose }: HolidayRegionListProps) {
 
   const options = useMemo(() => {
     function createOption({ code, names }: HolidayRegion, description?: string): Option<string> {
-      return { value: code, label: names[language], description };
+      return { value: code, label: names[language], description, keywords: Object.values(names) };
     }
     function createCountryOptions(country: HolidayCountry): Option<string>[] {
       if (scope === 'countries' || country.subdivisions.length === 0)

@@ -20,6 +20,7 @@ export function SchoolRegionList({ onClose }: { onClose: () => void }) {
         value: region.code,
         label: getRegionLabel(region, language),
         description: region.ancestorNames.map((name) => name[language]).join(' · '),
+        keywords: [region.name, ...region.ancestorNames].flatMap((names) => Object.values(names)),
       })),
     [language, homeCountryCode],
   );

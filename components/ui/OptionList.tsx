@@ -15,6 +15,8 @@ const MIN_SEARCHABLE_OPTION_COUNT = 13;
 
 export interface Option<Value> extends OptionContent {
   value: Value;
+  /** Further text that the search matches, such as the name in other languages. */
+  keywords?: readonly string[];
 }
 
 interface OptionListProps<Value> {
@@ -53,8 +55,8 @@ function OptionListContent<Value extends string | number>({
   const [query, setQuery] = useState('');
   const matchingOptions = useMemo(() => {
     const matchesQuery = createSearchPredicate(query);
-    return options.filter(({ label, description = '' }) =>
-      matchesQuery(normalizeSearchText(`${label} ${description}`)),
+    return options.filter(({ label, description = '', keywords = [] }) =>
+      matchesQuery(normalizeSearchText([label, description, ...keywords].join(' '))),
     );
   }, [options, query]);
   const selectedIndex = options.findIndex(({ value }) => value === selectedValue);
