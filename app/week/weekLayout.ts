@@ -25,6 +25,9 @@ const MIN_ROW_HEIGHT = 24;
 const ROW_TEXT_HEIGHT = 23;
 const MIN_CELL_WIDTH = 140;
 const HEADER_PADDING = 5;
+/** Text grows with a cell that exceeds this size in both directions, up to `MAX_TEXT_ZOOM`. */
+const ZOOM_BASE_CELL_SIZE = { width: 300, height: 190 };
+const MAX_TEXT_ZOOM = 1.3;
 
 /** Caps `systemFontScale` so that a cell holds its label, one event and "+N more". */
 export function getWeekLayout(
@@ -40,7 +43,12 @@ export function getWeekLayout(
     cellSize.height / (3 * MIN_ROW_HEIGHT),
     cellSize.width / MIN_CELL_WIDTH,
   );
-  const fontScale = Math.min(systemFontScale, Math.max(1, maxFontScale));
+  const textZoom = Math.min(
+    MAX_TEXT_ZOOM,
+    cellSize.width / ZOOM_BASE_CELL_SIZE.width,
+    cellSize.height / ZOOM_BASE_CELL_SIZE.height,
+  );
+  const fontScale = Math.min(systemFontScale * Math.max(1, textZoom), Math.max(1, maxFontScale));
   const minRowHeight = Math.max(MIN_ROW_HEIGHT, Math.floor(ROW_TEXT_HEIGHT * fontScale));
   // The header is one row, plus as much of its padding as the rows leave.
   const rowCount = Math.max(1, Math.floor(cellSize.height / minRowHeight) - 1);

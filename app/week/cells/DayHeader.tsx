@@ -1,17 +1,17 @@
-import { Pressable, View } from 'react-native';
+import { Pressable, StyleSheet, Text, View } from 'react-native';
 
 import { RIBBON_CLEARANCE } from '@/app/week/Bookmark';
 import { useWeekView } from '@/app/week/WeekViewContext';
-import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
 import { MoonGlyph } from '@/components/icons/MoonGlyph';
 import { useSharedStyles } from '@/components/theme/sharedStyles';
-import { createStylesHook } from '@/components/theme/theme';
-import { BORDER_RADIUS, SPACING } from '@/constants/layout';
+import { SPACING } from '@/constants/layout';
 import { getWeekday } from '@/domain/localDate';
 import type { DayModel } from '@/domain/weekModel';
 
 const HIT_SLOP = 10;
+/** At font scale 1, with padding. A school holiday drops its name, then its icon, if they do not fit. */
+const WIDTHS = { dayLabel: 68, moon: 17, note: 23, schoolIcon: 12, schoolName: 44 };
 
 export interface DayHeaderProps {
   day: DayModel;
@@ -20,13 +20,18 @@ export interface DayHeaderProps {
 }
 
 export function DayHeader({ day, isToday, isUnderRibbon }: DayHeaderProps) {
-  const { layout, actions, formatters, t } = useWeekView();
+  const { layout, styles: cellStyles, actions, formatters, t } = useWeekView();
   const sharedStyles = useSharedStyles();
-  const styles = useStyles();
   const { date, moonPhase, notes } = day;
   const [firstNote] = notes;
   const schoolHolidayName = day.schoolHolidays[0]?.name;
-  const unfilledTone = day.isPublicHoliday || getWeekday(date) === 0 ? 'accent' : 'text';
+  const unfilledStyle =
+    day.isPublicHoliday || getWeekday(date) === 0 ? cellStyles.accentDayLabel : cellStyles.dayLabel;
+  const freeWidth =
+    (layout.cellSize.width - (isUnderRibbon ? RIBBON_CLEARANCE : 0)) / layout.fontScale -
+    WIDTHS.dayLabel -
+    (moonPhase ? WIDTHS.moon : 0) -
+    (firstNote ? WIDTHS.note : 0);
   const spokenParts = [
     formatters.formatDate(date, 'long'),
     isToday && t('common.today'),
@@ -45,30 +50,24 @@ export function DayHeader({ day, isToday, isUnderRibbon }: DayHeaderProps) {
         onPress={() => actions.openDaySheet(date)}
         style={({ pressed }) => [styles.labelButton, pressed && sharedStyles.pressed]}
       >
-        <AppText
-          variant="label"
-          weight="semibold"
-          tone={isToday ? 'surface' : unfilledTone}
-          style={[styles.label, isToday && styles.todayLabel]}
-        >
+        <Text allowFontScaling={false} style={isToday ? cellStyles.todayLabel : unfilledStyle}>
           {formatters.formatDate(date, 'dayLabel')}
-        </AppText>
+        </Text>
         {moonPhase && (
           <View testID="moon-glyph">
             <MoonGlyph phase={moonPhase} size={14 * layout.fontScale} />
           </View>
         )}
-        {!!schoolHolidayName && (
-          <AppText
-            variant="caption"
-            tone="textSecondary"
+        {!!schoolHolidayName && freeWidth >= WIDTHS.schoolIcon && (
+          <Text
+            allowFontScaling={false}
             numberOfLines={1}
             testID="school-holiday-label"
-            style={styles.schoolHoliday}
+            style={cellStyles.schoolHoliday}
           >
-            <Icon name="school-outline" size={11 * layout.fontScale} tone="textSecondary" />{' '}
-            {schoolHolidayName}
-          </AppText>
+            <Icon name="school-outline" size={11 * layout.fontScale} tone="textSecondary" />
+            {freeWidth >= WIDTHS.schoolName && ` ${schoolHolidayName}`}
+          </Text>
         )}
       </Pressable>
       {firstNote && (
@@ -92,17 +91,9 @@ export function DayHeader({ day, isToday, isUnderRibbon }: DayHeaderProps) {
   );
 }
 
-const useStyles = createStylesHook((theme) => ({
+const styles = StyleSheet.create({
   header: { flexDirection: 'row', paddingTop: 2 },
   underRibbon: { marginRight: RIBBON_CLEARANCE - SPACING.tiny },
   labelButton: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 3 },
-  label: { flexShrink: 0, paddingHorizontal: SPACING.tiny, paddingTop: 2 },
-  todayLabel: {
-    overflow: 'hidden',
-    borderRadius: BORDER_RADIUS,
-    backgroundColor: theme.text,
-    paddingHorizontal: SPACING.small,
-  },
-  schoolHoliday: { flexShrink: 1 },
   noteButton: { justifyContent: 'center', paddingHorizontal: SPACING.tiny },
-}));
+});

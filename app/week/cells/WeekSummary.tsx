@@ -1,9 +1,8 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 
 import { useGrantPermissionAction, usePermission } from '@/app/permissions/usePermission';
 import { ignoreDuringPan } from '@/app/week/flip/panGuard';
 import { useWeekView } from '@/app/week/WeekViewContext';
-import { AppText } from '@/components/common/AppText';
 import { SPACING } from '@/constants/layout';
 import type { BirthdayAnnotation } from '@/domain/dayAnnotations';
 import { countDaysBetween, type LocalDate } from '@/domain/localDate';
@@ -38,6 +37,7 @@ function ContactsAccessRow({ canWrap }: { canWrap: boolean }) {
 
 /** The width of "Contacts access needed" with its icon, at font scale 1. */
 const ACCESS_ROW_WIDTH = 180;
+const COMPACT_HEADER_HEIGHT = 20;
 
 /** The eighth cell: the week's birthdays, and the month in the space that they leave. */
 export function WeekSummary({
@@ -48,7 +48,10 @@ export function WeekSummary({
   isLoading,
 }: WeekSummaryProps) {
   const { layout, styles: cellStyles, actions, formatters, t } = useWeekView();
-  const { isLandscape, cellSize, headerHeight, rowHeight, rowCount } = layout;
+  const { isLandscape, cellSize, rowHeight, rowCount } = layout;
+  // In a cell with two rows, the month fits only below a heading without padding.
+  const headerHeight =
+    rowCount > 2 ? layout.headerHeight : COMPACT_HEADER_HEIGHT * layout.fontScale;
   const needsAccess = usePermission('contacts').status !== 'granted';
 
   const accessRowCount = needsAccess
@@ -83,9 +86,9 @@ export function WeekSummary({
     >
       <View style={cellStyles.column}>
         <View style={[styles.header, { height: headerHeight }]}>
-          <AppText variant="detail" weight="medium" tone="textSecondary" numberOfLines={1}>
+          <Text allowFontScaling={false} numberOfLines={1} style={cellStyles.summaryHeading}>
             {isLoading ? t('common.loading') : heading}
-          </AppText>
+          </Text>
         </View>
         {!isLandscape && month}
         {needsAccess && <ContactsAccessRow canWrap={accessRowCount > 1} />}

@@ -14,7 +14,22 @@ export function createCellStyles(
 ) {
   const { fontFamily, fontSize } = getTextStyle('detail', fontScale);
   const line = { lineHeight: rowHeight };
-  const title = { ...line, fontFamily, fontSize, flexShrink: 1, textAlign: 'left' } as const;
+  const title = {
+    ...line,
+    fontFamily,
+    fontSize,
+    flexShrink: 1,
+    minWidth: 0,
+    textAlign: 'left',
+  } as const;
+  const dayLabel = {
+    ...getTextStyle('label', fontScale),
+    fontFamily: FONT_FAMILIES.semibold,
+    flexShrink: 0,
+    paddingHorizontal: SPACING.tiny,
+    paddingTop: 2,
+  };
+  const dotSize = Math.round(DOT_SIZE * Math.sqrt(fontScale));
   const ruleInset = cellPadding + SPACING.tiny;
   return StyleSheet.create({
     cell: {
@@ -35,9 +50,29 @@ export function createCellStyles(
       height: 1,
       backgroundColor: theme.tint,
     },
+    dayLabel: { ...dayLabel, color: theme.text },
+    accentDayLabel: { ...dayLabel, color: theme.accent },
+    todayLabel: {
+      ...dayLabel,
+      color: theme.surface,
+      overflow: 'hidden',
+      borderRadius: BORDER_RADIUS,
+      backgroundColor: theme.text,
+      paddingHorizontal: SPACING.small,
+    },
+    schoolHoliday: {
+      ...getTextStyle('caption', fontScale),
+      color: theme.textSecondary,
+      flexShrink: 1,
+    },
+    summaryHeading: {
+      ...getTextStyle('detail', fontScale),
+      fontFamily: FONT_FAMILIES.medium,
+      color: theme.textSecondary,
+    },
     columns: { flexDirection: 'row', gap: SPACING.medium },
     column: { flex: 1 },
-    row: { flexDirection: 'row', gap: SPACING.tiny, paddingHorizontal: SPACING.tiny },
+    row: { flexDirection: 'row', gap: SPACING.tiny * fontScale, paddingHorizontal: SPACING.tiny },
     rowBackground: {
       position: 'absolute',
       left: 0,
@@ -52,10 +87,10 @@ export function createCellStyles(
       backgroundColor: applyOpacity(theme.accent, 0.1),
     },
     dot: {
-      width: DOT_SIZE,
-      height: DOT_SIZE,
-      borderRadius: DOT_SIZE / 2,
-      marginTop: (rowHeight - DOT_SIZE) / 2,
+      width: dotSize,
+      height: dotSize,
+      borderRadius: dotSize / 2,
+      marginTop: (rowHeight - dotSize) / 2,
     },
     icon: line,
     title: { ...title, color: theme.text },

@@ -52,7 +52,7 @@ export function WeekHeader({
 }
 
 const styles = StyleSheet.create({
-  header: { paddingTop: 10, paddingHorizontal: SPACING.large },
+  header: { paddingTop: SPACING.medium, paddingHorizontal: SPACING.large },
   buttons: { position: 'absolute', top: 0, right: SPACING.medium, flexDirection: 'row' },
   landscapeButtons: { top: SPACING.large },
 });

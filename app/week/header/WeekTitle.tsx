@@ -73,7 +73,13 @@ export function WeekTitle({ firstLineWidth }: { firstLineWidth: number }) {
   return (
     <View style={styles.lines}>
       <View style={styles.line}>
-        <AppText role="heading" variant="title" testID="week-title" style={{ fontSize }}>
+        <AppText
+          role="heading"
+          aria-level={1}
+          variant="title"
+          testID="week-title"
+          style={{ fontSize }}
+        >
           {title}
         </AppText>
         {hasInlineChips && chips}
@@ -87,7 +93,7 @@ export function WeekTitle({ firstLineWidth }: { firstLineWidth: number }) {
 }
 
 const styles = StyleSheet.create({
-  lines: { gap: SPACING.tiny },
+  lines: { gap: SPACING.tiny, paddingBottom: SPACING.tiny },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.medium },
   // The negative margin keeps the header's height the same on either line.
   chips: { flexDirection: 'row', gap: SPACING.tiny, marginVertical: -SPACING.tiny },
