@@ -1,3 +1,4 @@
+import { getShortTitle } from '@/app/events/eventLabels';
 import { i18n } from '@/locales/i18n';
 import { deleteNote, saveNotes, useNotes } from '@/stores/notes';
 import { offerUndo } from '@/stores/snackbar';
@@ -8,7 +9,7 @@ export function deleteNoteWithUndo(noteId: string): void {
   if (!note) return;
   deleteNote(noteId);
   offerUndo({
-    message: i18n.t('notes.deleted', { title: note.title }),
+    message: i18n.t('notes.deleted', { title: getShortTitle(note) }),
     onUndo: () => saveNotes([note]),
   });
 }

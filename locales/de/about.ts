@@ -9,17 +9,17 @@ export const about: Translation<typeof english> = {
   privacySection: 'Datenschutz',
   storage: {
     title: 'Deine Daten bleiben bei dir',
-    text: 'Weekleaf hat kein Konto, keine Werbung und kein Tracking. Es sendet deine Termine, Kontakte und Notizen nirgendwohin, außer du teilst selbst eine Datei. Kalenderabgleich und Sicherungen deines Geräts laufen so, wie du sie eingerichtet hast.',
+    text: 'Weekleaf hat kein Konto, keine Werbung und kein Tracking. Die App sendet deine Termine, Kontakte und Notizen nirgendwohin, außer du teilst selbst eine Datei. Kalenderabgleich und Sicherungen deines Geräts laufen so, wie du sie eingerichtet hast.',
   },
   network: {
     title: 'Online nur für Feiertage',
-    text: 'Weekleaf nutzt das Netz nur, um bei Nager.Date (date.nager.at oder nagerholidays.com) Feiertage abzufragen. Die Anfrage nennt ein Land und ein Jahr. Wie jede Website sieht der Dienst dabei auch deine IP-Adresse.',
+    text: 'Weekleaf nutzt das Internet nur, um bei Nager.Date (date.nager.at oder nagerholidays.com) Feiertage abzufragen. Die Anfrage nennt ein Land und ein Jahr. Wie jede Website sieht der Dienst dabei auch deine IP-Adresse.',
   },
   dataSection: 'Datenquellen',
-  holidays: { title: 'Feiertage', text: 'Die Termine stammen von Nager.Date.' },
+  holidays: { title: 'Feiertage', text: 'Die Daten stammen von Nager.Date.' },
   schoolHolidays: {
     title: 'Schulferien',
-    text: 'Die Termine stammen, mit wenigen Korrekturen, aus OpenHolidays API Data und stehen unter der Open Database License (ODbL).',
+    text: 'Die Daten stammen bis auf wenige Korrekturen aus OpenHolidays API Data und stehen unter der Open Database License (ODbL).',
   },
   moon: {
     title: 'Mondphasen',

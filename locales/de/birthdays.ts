@@ -22,11 +22,11 @@ export const birthdays: Translation<typeof english> = {
   writeNote: 'Notiz schreiben',
   hint: {
     anyNote:
-      'Jemand hat keinen eigenen Kontakt? Schreib Tag, Monat, Jahr und Namen so in eine Weekleaf-Notiz oder in die Notizen eines Kontakts:',
+      'Jemand steht nicht in deinen Kontakten? Schreibe Tag, Monat, Jahr und Namen so in eine Weekleaf-Notiz oder in die Notizen eines Kontakts:',
     appNote:
-      'Um jemanden einzutragen, schreib Tag, Monat, Jahr und Namen so in eine Weekleaf-Notiz:',
+      'Um jemanden einzutragen, schreibe Tag, Monat, Jahr und Namen so in eine Weekleaf-Notiz:',
     restricted:
-      'iOS lässt diese Version von Weekleaf die Notizen deiner Kontakte nicht lesen. Die Form #TT.MM.JJJJ#Name# funktioniert auch in den Notizen von Weekleaf:',
+      'iOS lässt diese Version von Weekleaf die Notizen deiner Kontakte nicht lesen. Das Format #TT.MM.JJJJ#Name# funktioniert auch in den Notizen von Weekleaf:',
     example: '#24.08.1952#Rosa#',
   },
   readFailed: 'Deine Kontakte konnten nicht gelesen werden.',

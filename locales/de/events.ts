@@ -4,9 +4,9 @@ import type { Translation } from '../Translation';
 export const events: Translation<typeof english> = {
   headings: {
     create: 'Neuer Termin',
-    edit: 'Termin ändern',
+    edit: 'Termin bearbeiten',
     duplicate: 'Termin duplizieren',
-    restore: 'Termin zurückholen',
+    restore: 'Termin wiederherstellen',
     readOnly: 'Termin',
   },
   fields: {
@@ -25,7 +25,7 @@ export const events: Translation<typeof english> = {
     end: { date: 'Enddatum', time: 'Endzeit' },
   },
   duplicate: 'Duplizieren',
-  saveAsNew: 'Neu speichern',
+  saveAsNew: 'Als neuen Termin speichern',
   openInCalendarApp: 'In Kalender-App öffnen',
   calendarAppFailed: 'Die Kalender-App konnte nicht geöffnet werden.',
   draftErrors: {
@@ -36,25 +36,25 @@ export const events: Translation<typeof english> = {
   failures: {
     save: 'Der Termin konnte nicht gespeichert werden.',
     delete: '„{{title}}“ konnte nicht gelöscht werden.',
-    restore: 'Der Termin konnte nicht zurückgeholt werden.',
+    restore: 'Der Termin konnte nicht wiederhergestellt werden.',
     read: 'Einige Angaben zu diesem Termin konnten nicht gelesen werden.',
   },
   errorCauses: {
-    permissionDenied: 'Der Kalenderzugriff ist aus. Erlaube ihn und versuche es noch einmal.',
+    permissionDenied: 'Der Kalenderzugriff fehlt. Erlaube ihn und versuche es erneut.',
     eventNotFound: 'Der Termin wurde in einer anderen App gelöscht oder verschoben.',
     calendarNotWritable: 'Der Kalender ist schreibgeschützt oder wurde entfernt.',
     unsafeWrite: 'Diese Änderung kann nur deine Kalender-App sicher vornehmen.',
     copyRemains:
-      'Deine Änderung wurde als Kopie gespeichert, aber das Original ließ sich nicht entfernen. Den Termin gibt es jetzt doppelt: Lösche den, den du nicht brauchst.',
+      'Deine Änderung wurde als Kopie gespeichert, aber das Original ließ sich nicht entfernen. Den Termin gibt es jetzt doppelt: Lösche den überflüssigen.',
     occurrencesMissing:
       'Auch andere Termine dieser Serie sind verschwunden. Prüfe die Serie in deiner Kalender-App.',
     unverifiedWrite:
       'Weekleaf kann nicht feststellen, ob die Änderung abgeschlossen wurde. Prüfe den Termin in deiner Kalender-App.',
-    platformFailure: 'Bitte versuche es noch einmal.',
+    platformFailure: 'Bitte versuche es erneut.',
   },
   notices: {
     changedElsewhere:
-      'Dieser Termin wurde in einer anderen App geändert. Deine Eingaben bleiben erhalten, alles andere ist auf dem neuen Stand.',
+      'Dieser Termin wurde in einer anderen App geändert. Deine Eingaben bleiben erhalten, alles andere ist auf dem neuesten Stand.',
     deletedElsewhere:
       'Dieser Termin wurde in einer anderen App gelöscht oder verschoben. Was du hier siehst, kannst du als neuen Termin speichern.',
     draftUnreadable: 'Der Termin, den du bearbeitet hast, ließ sich nicht wieder öffnen.',
@@ -72,7 +72,7 @@ export const events: Translation<typeof english> = {
     },
     hiddenBySystem:
       'Dieser Kalender ist auf dem Gerät ausgeblendet. Seine Termine erscheinen nicht in deiner Woche.',
-    noneWritable: 'Kein Kalender nimmt neue Termine an.',
+    noneWritable: 'Es gibt keinen Kalender für neue Termine.',
     localExplanation: 'Weekleaf kann einen anlegen, der nur auf diesem Gerät gespeichert wird.',
     createLocal: 'Kalender anlegen',
     localTitle: 'Weekleaf',
@@ -117,11 +117,11 @@ export const events: Translation<typeof english> = {
     days_other: '{{count}} Tage',
     weeks_one: '{{count}} Woche',
     weeks_other: '{{count}} Wochen',
-    setElsewhere: 'In anderer App gesetzt',
+    setElsewhere: 'In anderer App festgelegt',
     othersKept_one: '{{count}} Erinnerung, die Weekleaf nicht anzeigen kann, bleibt erhalten.',
     othersKept_other: '{{count}} Erinnerungen, die Weekleaf nicht anzeigen kann, bleiben erhalten.',
     locked:
-      'Dieser Termin hat eine Erinnerung für einen Ort. Ändere seine Erinnerungen in deiner Kalender-App.',
+      'Dieser Termin hat eine ortsbezogene Erinnerung. Ändere seine Erinnerungen in deiner Kalender-App.',
   },
   discard: {
     title: 'Änderungen verwerfen?',

@@ -4,7 +4,7 @@ import type { Translation } from '../Translation';
 export const holidays: Translation<typeof english> = {
   title: 'Feiertage',
   settingsTitle: 'Feiertage',
-  showInWeek: 'In der Woche zeigen',
+  showInWeek: 'In der Woche anzeigen',
   nationwide: 'landesweit',
   regional: 'regional',
   types: {
@@ -15,7 +15,7 @@ export const holidays: Translation<typeof english> = {
     Observance: 'Gedenktag',
   },
   regionLists: { countries: 'Land', subdivisions: 'Region', all: 'Land oder Region' },
-  nationwideOnly: 'Nur landesweite',
+  nationwideOnly: 'Nur landesweite Feiertage',
   chooseCountry: 'Land wählen',
   countryNeeded: 'Für welches Land möchtest du die Feiertage sehen?',
   regionHint: 'Wähle eine Region, um auch ihre Feiertage zu sehen.',

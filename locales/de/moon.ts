@@ -3,7 +3,7 @@ import type { Translation } from '../Translation';
 
 export const moon: Translation<typeof english> = {
   title: 'Mondphasen',
-  showInWeek: 'In der Woche zeigen',
+  showInWeek: 'In der Woche anzeigen',
   method: 'Methode',
   methods: { exact: 'Genau', average: 'Mittlerer Zyklus' },
   methodHints: {

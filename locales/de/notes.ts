@@ -11,19 +11,19 @@ export const notes: Translation<typeof english> = {
   empty: 'Noch keine Notizen',
   emptyDetail:
     'Halte Listen und Ideen fest. Eine Notiz mit Datum erscheint an diesem Tag in deiner Woche.',
-  updatedToday: 'Geändert heute, {{time}}',
-  updatedOn: 'Geändert am {{date}}',
+  updatedToday: 'Heute um {{time}} geändert',
+  updatedOn: 'Am {{date}} geändert',
   tooLong: 'Zu lang',
   deleted: '„{{title}}“ gelöscht',
   editor: {
-    title: 'Notiz',
-    autosave: 'Speichert beim Schreiben',
+    title: 'Notiz bearbeiten',
+    autosave: 'Wird beim Schreiben gespeichert',
     unsaved: 'Nicht gespeichert',
     deletedWhenBlank: 'Eine leere Notiz wird beim Verlassen gelöscht',
     titleLabel: 'Titel',
     dateLabel: 'Datum',
     bodyLabel: 'Text',
-    bodyPlaceholder: 'Schreib deine Notiz …',
+    bodyPlaceholder: 'Schreibe deine Notiz …',
     noDate: 'Kein Datum',
     removeDate: 'Datum entfernen',
     delete: 'Notiz löschen',
@@ -56,7 +56,7 @@ export const notes: Translation<typeof english> = {
     empty: 'Es gibt keine Notizen zum Sichern.',
     failed:
       'Die Sicherung konnte nicht erstellt werden. Prüfe, ob auf diesem Gerät Speicher frei ist.',
-    incompleteTitle: 'Diese Sicherung wird unvollständig',
+    incompleteTitle: 'Diese Sicherung wird unvollständig sein',
     incomplete_one: '{{count}} Notiz konnte nicht geladen werden und wird in der Datei fehlen.',
     incomplete_other:
       '{{count}} Notizen konnten nicht geladen werden und werden in der Datei fehlen.',
@@ -66,7 +66,7 @@ export const notes: Translation<typeof english> = {
     action: 'Sicherung laden',
     successTitle: 'Sicherung wiederhergestellt',
     unsavedTitle: 'Sicherung gelesen, aber nicht gespeichert',
-    failureTitle: 'Nichts wurde wiederhergestellt',
+    failureTitle: 'Es wurde nichts wiederhergestellt',
     added_one: '{{count}} Notiz hinzugefügt.',
     added_other: '{{count}} Notizen hinzugefügt.',
     updated_one: '{{count}} Notiz auf einen neueren Stand gebracht.',
@@ -77,7 +77,7 @@ export const notes: Translation<typeof english> = {
       '{{count}} Notiz übersprungen, weil ihr Stand auf diesem Gerät nicht geladen werden konnte.',
     skipped_other:
       '{{count}} Notizen übersprungen, weil ihr Stand auf diesem Gerät nicht geladen werden konnte.',
-    nothingDeleted: 'Keine Notiz wurde gelöscht.',
+    nothingDeleted: 'Es wurde keine Notiz gelöscht.',
     failures: {
       tooLarge: '„{{fileName}}“ ist zu groß. Eine Sicherung hat höchstens {{megabyteCount}} MB.',
       fileUnreadable: '„{{fileName}}“ konnte nicht als Textdatei gelesen werden.',

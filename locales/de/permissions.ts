@@ -15,15 +15,15 @@ export const permissions: Translation<typeof english> = {
     title: 'Kalender',
     purpose:
       'Weekleaf zeigt die Termine aus deinen Kalendern und speichert, was du einträgst oder änderst.',
-    allow: 'Kalender erlauben',
+    allow: 'Kalenderzugriff erlauben',
     needed: 'Kalenderzugriff nötig',
-    denied: 'Der Kalenderzugriff ist aus, daher können deine Termine nicht angezeigt werden.',
+    denied: 'Ohne Kalenderzugriff können deine Termine nicht angezeigt werden.',
   },
   contacts: {
     title: 'Kontakte',
-    purpose: 'Weekleaf liest deine Kontakte, um ihre Geburtstage zu zeigen. Es ändert sie nie.',
-    allow: 'Kontakte erlauben',
+    purpose: 'Weekleaf liest deine Kontakte, um ihre Geburtstage anzuzeigen, und ändert sie nie.',
+    allow: 'Kontaktzugriff erlauben',
     needed: 'Kontaktzugriff nötig',
-    denied: 'Der Kontaktzugriff ist aus, daher können ihre Geburtstage nicht angezeigt werden.',
+    denied: 'Ohne Zugriff auf deine Kontakte können deren Geburtstage nicht angezeigt werden.',
   },
 };

@@ -3,21 +3,21 @@ import type { Translation } from '../Translation';
 
 export const schoolHolidays: Translation<typeof english> = {
   title: 'Schulferien',
-  showInWeek: 'In der Woche zeigen',
+  showInWeek: 'In der Woche anzeigen',
   region: 'Bundesland oder Region',
   chooseRegion: 'Region wählen',
   regionNeeded: 'Wo liegt die Schule?',
   regionNeededDetail:
     'Wähle ein Bundesland oder eine Region, um die Schulferien hier und in deiner Woche zu sehen, auch offline.',
-  coverage: 'Die Termine für {{region}} reichen von {{firstYear}} bis zum {{lastDate}}.',
+  coverage: 'Die Ferientermine für {{region}} reichen von {{firstYear}} bis zum {{lastDate}}.',
   partialYear: 'Dieses Jahr ist nur teilweise erfasst. Einige Ferien fehlen.',
   qualifier: 'Gilt für: {{qualifier}}',
   swissSportsHolidays: 'Sportferien fehlen, wo jede Gemeinde sie selbst festlegt.',
   localDays:
-    'Freie Tage, die eine Schule oder Gemeinde selbst festlegt, sind nicht enthalten. Frag bei der Schule nach, bevor du eine Reise buchst.',
+    'Freie Tage, die eine Schule oder Gemeinde selbst festlegt, sind nicht enthalten. Frage bei der Schule nach, bevor du eine Reise buchst.',
   statuses: { provisional: 'vorläufig', recommended: 'empfohlen' },
   statusDescriptions: {
-    provisional: 'Dieser Termin ist vorläufig.',
-    recommended: 'Dieser Termin ist eine Empfehlung. Die Schule kann davon abweichen.',
+    provisional: 'Diese Ferientermine sind vorläufig.',
+    recommended: 'Diese Ferientermine sind eine Empfehlung. Die Schule kann davon abweichen.',
   },
 };

@@ -8,10 +8,10 @@ export const search: Translation<typeof english> = {
   scanning: 'Deine Kalender werden durchsucht …',
   resultCount_one: '{{count}} Treffer',
   resultCount_other: '{{count}} Treffer',
-  earlier: 'Früher suchen',
-  later: 'Später suchen',
+  earlier: 'Frühere Termine',
+  later: 'Spätere Termine',
   pastEvents: 'Vergangene Termine',
   showAllNotes: 'Alle {{noteCount}} Notizen anzeigen',
-  notesOnly: 'Der Kalenderzugriff ist aus, daher werden nur deine Notizen durchsucht.',
+  notesOnly: 'Ohne Kalenderzugriff werden nur deine Notizen durchsucht.',
   readFailed: 'Einige Monate konnten nicht gelesen werden. Daher können Termine fehlen.',
 };

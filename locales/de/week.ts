@@ -15,7 +15,7 @@ export const week: Translation<typeof english> = {
   chooseDate: '{{month}}: Datum wählen',
   addEvent: 'Neuer Termin',
   thisWeek: 'Diese Woche',
-  more: '+{{hiddenCount}} mehr',
+  more: '+{{hiddenCount}} weitere',
   repeats: 'wiederholt sich',
   turns: 'wird {{age}}',
   birthday: 'Geburtstag',

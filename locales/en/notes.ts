@@ -10,7 +10,7 @@ export const notes = {
   updatedToday: 'Updated today, {{time}}',
   updatedOn: 'Updated {{date}}',
   tooLong: 'Too long',
-  deleted: 'Deleted “{{title}}”',
+  deleted: '“{{title}}” deleted',
   editor: {
     title: 'Edit note',
     autosave: 'Saves as you type',

@@ -20,6 +20,6 @@ export const permissions = {
     purpose: 'Weekleaf reads your contacts to show their birthdays. It never changes them.',
     allow: 'Allow Contacts',
     needed: 'Contacts access needed',
-    denied: 'Contacts access is off, so their birthdays cannot be shown.',
+    denied: 'Contacts access is off, so your contacts’ birthdays cannot be shown.',
   },
 } as const;

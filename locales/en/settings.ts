@@ -28,9 +28,9 @@ export const settings = {
   storageFailures: {
     title: 'Your settings could not be loaded',
     readFailed:
-      'Weekleaf uses the standard settings and saves no changes to them until you restart it. Your saved settings are untouched.',
+      'Weekleaf uses the default settings and saves no changes to them until you restart it. Your saved settings are untouched.',
     unreadable:
-      'They are damaged or come from a newer version. Weekleaf has kept a copy and uses the standard settings.',
+      'They are damaged or come from a newer version. Weekleaf has kept a copy and uses the default settings.',
     writeFailed: 'Your settings could not be saved. Check that this device has free storage.',
   },
 } as const;

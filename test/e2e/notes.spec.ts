@@ -57,7 +57,7 @@ test.describe('list', () => {
     await openNotes(page);
     const storedNotes = await getStoredNotes(page);
     await swipeLeft(getNoteRow(page, 'Gift ideas'), 220);
-    await expect(page.getByTestId('snackbar')).toContainText('Deleted “Gift ideas”');
+    await expect(page.getByTestId('snackbar')).toContainText('“Gift ideas” deleted');
     await expect(getNoteRow(page, 'Gift ideas')).toHaveCount(0);
     await page.getByTestId('undo-button').click();
     await expect(getNoteRow(page, 'Gift ideas')).toBeInViewport({ ratio: 0.99 });

@@ -32,7 +32,7 @@ it('every plural has both forms', () => {
 it.each(['{{title}}', '{{count}}', '$t(common.delete)', '$& $1 $$', '<b>Tom & Jerry</b>'])(
   'interpolates the user text %j unchanged',
   (title) => {
-    expect(i18n.t('notes.deleted', { title })).toBe(`Deleted “${title}”`);
+    expect(i18n.t('notes.deleted', { title })).toBe(`“${title}” deleted`);
   },
 );
 
