@@ -9,6 +9,7 @@ import { markFirstWeekShown } from '@/stores/startup';
 
 import { useDisplayedWeekStart } from './data/displayedWeekStart';
 import { useWeekEvents } from './data/weekQueries';
+import { HeaderFontScaleLimit } from './header/HeaderFontScaleLimit';
 
 /** Signals the end of the first read, and shows a banner while the displayed week's read has failed. */
 export function WeekReadStatus() {
@@ -25,12 +26,19 @@ export function WeekReadStatus() {
   if (!calendars.isError && !events.isError) return null;
   return (
     <View style={styles.banner}>
-      <Banner
-        kind="error"
-        message={t('week.readFailed')}
-        action={{ label: t('common.retry'), onPress: () => void reloadCalendarData() }}
-        testID="week-read-error"
-      />
+      <HeaderFontScaleLimit>
+        <Banner
+          kind="error"
+          message={t('week.readFailed')}
+          isCompact
+          action={{
+            icon: 'refresh',
+            label: t('common.retry'),
+            onPress: () => void reloadCalendarData(),
+          }}
+          testID="week-read-error"
+        />
+      </HeaderFontScaleLimit>
     </View>
   );
 }

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '@/components/common/AppText';
 import { useSharedStyles } from '@/components/theme/sharedStyles';
 import { createStylesHook } from '@/components/theme/theme';
+import { WindowFontScaleLimit } from '@/components/theme/WindowFontScaleLimit';
 import { useIsLandscape } from '@/components/useIsLandscape';
 import { MAX_CONTENT_WIDTH, SPACING } from '@/constants/layout';
 
@@ -38,9 +39,11 @@ export function Sheet({ title, onDismiss, children, testID }: SheetProps) {
       }}
     >
       <FadeInView offsetY={SPACING.medium} style={[sharedStyles.card, styles.sheet]}>
-        <AppText role="heading" weight="semibold" numberOfLines={4} style={styles.title}>
-          {title}
-        </AppText>
+        <WindowFontScaleLimit>
+          <AppText role="heading" weight="semibold" numberOfLines={4} style={styles.title}>
+            {title}
+          </AppText>
+        </WindowFontScaleLimit>
         <View style={styles.content}>{children}</View>
       </FadeInView>
     </Overlay>

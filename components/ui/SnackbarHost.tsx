@@ -6,6 +6,7 @@ import type { ButtonAction } from '@/components/common/AppButton';
 import { AppText } from '@/components/common/AppText';
 import { useSharedStyles } from '@/components/theme/sharedStyles';
 import { createStylesHook } from '@/components/theme/theme';
+import { WindowFontScaleLimit } from '@/components/theme/WindowFontScaleLimit';
 import { useAnnouncement } from '@/components/useAnnouncement';
 import { BORDER_RADIUS, SPACING } from '@/constants/layout';
 import { acceptUndoOffer, dismissMessage, useSnackbar } from '@/stores/snackbar';
@@ -23,16 +24,18 @@ export function SnackbarHost() {
   const { message, undoOffer } = useSnackbar();
   return (
     <View style={[styles.host, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
-      {!!message && (
-        <Snackbar message={message} action={{ label: t('common.ok'), onPress: dismissMessage }} />
-      )}
-      {undoOffer && (
-        <Snackbar
-          message={undoOffer.message}
-          maxLineCount={3}
-          action={{ label: t('common.undo'), onPress: acceptUndoOffer, testID: 'undo-button' }}
-        />
-      )}
+      <WindowFontScaleLimit>
+        {!!message && (
+          <Snackbar message={message} action={{ label: t('common.ok'), onPress: dismissMessage }} />
+        )}
+        {undoOffer && (
+          <Snackbar
+            message={undoOffer.message}
+            maxLineCount={3}
+            action={{ label: t('common.undo'), onPress: acceptUndoOffer, testID: 'undo-button' }}
+          />
+        )}
+      </WindowFontScaleLimit>
     </View>
   );
 }

@@ -64,7 +64,7 @@ const useStyles = createStylesHook((theme) => ({
     gap: SPACING.large,
     padding: SPACING.huge,
   },
-  compactContent: { padding: SPACING.tiny },
+  compactContent: { padding: SPACING.medium },
   text: { textAlign: 'center', width: '100%', maxWidth: 440 * theme.fontScale },
   action: { minWidth: 160, maxWidth: '100%' },
 }));

@@ -4,7 +4,7 @@ import type { Translation } from '../Translation';
 export const birthdays: Translation<typeof english> = {
   subtitle: 'Aus deinen Kontakten und Notizen',
   filterLabel: 'Angezeigte Geburtstage',
-  filters: { upcoming: 'Nächste 30 Tage', all: 'Alle' },
+  filters: { upcoming: 'Demnächst', all: 'Alle' },
   counts: {
     upcoming: '{{count}} in den nächsten 30 Tagen',
     all_one: '{{count}} Geburtstag',

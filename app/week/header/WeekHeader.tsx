@@ -4,14 +4,11 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { rootNavigation } from '@/app/navigation/routes';
 import type { WeekActions } from '@/app/week/useWeekActions';
 import { AppButton } from '@/components/common/AppButton';
-import { FontScaleLimit } from '@/components/theme/FontScaleLimit';
 import { SPACING, TOUCH_TARGET_SIZE } from '@/constants/layout';
 
+import { HeaderFontScaleLimit } from './HeaderFontScaleLimit';
 import { MIN_ACTION_BAR_WIDTH, WeekActionBar } from './WeekActionBar';
 import { WeekTitle } from './WeekTitle';
-
-/** The window height per unit of font scale at which the header leaves the pages enough room. */
-const HEIGHT_PER_FONT_SCALE = 480;
 
 export function WeekHeader({
   actions,
@@ -21,13 +18,13 @@ export function WeekHeader({
   isLandscape: boolean;
 }) {
   const { t } = useTranslation();
-  const { width, height } = useWindowDimensions();
+  const { width } = useWindowDimensions();
   const buttonsWidth = 2 * TOUCH_TARGET_SIZE + (isLandscape ? MIN_ACTION_BAR_WIDTH : 0);
   return (
     <View style={[styles.header, isLandscape && { paddingRight: buttonsWidth }]}>
-      <FontScaleLimit maxFontScale={Math.max(1, height / HEIGHT_PER_FONT_SCALE)}>
+      <HeaderFontScaleLimit>
         <WeekTitle firstLineWidth={width - buttonsWidth - SPACING.large - SPACING.medium} />
-      </FontScaleLimit>
+      </HeaderFontScaleLimit>
       <View style={[styles.buttons, isLandscape && styles.landscapeButtons]}>
         {isLandscape && <WeekActionBar actions={actions} />}
         <AppButton
