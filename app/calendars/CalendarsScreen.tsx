@@ -10,6 +10,7 @@ import { ActionBar } from '@/components/ui/ActionBar';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollColumn } from '@/components/ui/ScrollColumn';
 import { StateView } from '@/components/ui/StateView';
+import { useToday } from '@/stores/clock';
 import { updateSettings, useSettings } from '@/stores/settings';
 
 import { CalendarAccessPlaceholder } from './CalendarAccessPlaceholder';
@@ -17,6 +18,7 @@ import { useCalendars } from './calendarQueries';
 
 export function CalendarsScreen({ navigation }: StackScreenProps<'Calendars'>) {
   const { t } = useTranslation();
+  const today = useToday();
   const isGranted = usePermission('calendar').status === 'granted';
   const { data: calendars = [], isPending, isError, refetch } = useCalendars();
   const savedIds = useSettings((settings) => settings.selectedCalendarIds);
@@ -51,7 +53,15 @@ export function CalendarsScreen({ navigation }: StackScreenProps<'Calendars'>) {
         <StateView
           illustration={isError ? 'warning' : 'diary'}
           message={t(isError ? 'calendars.readFailed' : 'calendars.empty')}
-          action={{ label: t('common.retry'), onPress: () => void refetch() }}
+          action={
+            isError
+              ? { label: t('common.retry'), onPress: () => void refetch() }
+              : {
+                  label: t('week.addEvent'),
+                  icon: 'plus',
+                  onPress: () => navigation.replace('EventEditor', { mode: 'create', date: today }),
+                }
+          }
         />
       );
     }
