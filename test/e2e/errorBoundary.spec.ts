@@ -1,4 +1,5 @@
 import { expect, openApp, test } from './support/app';
+import { findAxeViolations } from './support/axe';
 import { getNoteRow, NOTES } from './support/notes';
 
 const ERROR_MESSAGE = 'Injected render error';
@@ -48,6 +49,7 @@ test('a render error in a tab keeps the tab bar, and Retry shows the tab again',
   await page.getByTestId('tab-notes').click();
   await causeRenderError(page);
   await expect(page.getByTestId('tab-week')).toBeVisible();
+  expect(await findAxeViolations(page)).toEqual([]);
 
   await page.getByRole('button', { name: 'Retry' }).click();
   await expect(getNoteRow(page, 'Packing')).toBeVisible();
