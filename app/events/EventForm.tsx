@@ -7,6 +7,7 @@ import { Banner } from '@/components/common/Banner';
 import { FormRow } from '@/components/common/FormRow';
 import { useTheme } from '@/components/theme/theme';
 import { ScrollColumn } from '@/components/ui/ScrollColumn';
+import { useFormScroll } from '@/components/useFormScroll';
 import { SPACING } from '@/constants/layout';
 import type { DeviceCalendar } from '@/domain/calendarEvent';
 import { validateDraft, type DraftError } from '@/domain/eventDraft';
@@ -19,7 +20,6 @@ import { ReminderRow } from './ReminderRow';
 import { RepeatRows } from './RepeatRows';
 import { TimingRows } from './TimingRows';
 import type { EventEditor } from './useEventEditor';
-import { useFormScroll } from './useFormScroll';
 
 const MIN_NOTES_HEIGHT = 96;
 

@@ -1,6 +1,6 @@
 import type { Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type TextInput } from 'react-native';
+import { View, type TextInput, type TextInputProps } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { AppTextInput } from '@/components/common/AppTextInput';
@@ -12,13 +12,20 @@ import { MAX_CHARACTER_COUNTS } from '@/domain/noteText';
 
 import { useCharacterLimit } from './useCharacterLimit';
 
-interface NoteBodyFieldProps {
+interface NoteBodyFieldProps extends Pick<TextInputProps, 'onFocus' | 'onBlur' | 'onLayout'> {
   body: string;
   onChange: (body: string) => void;
+  maxHeight?: number;
   ref: Ref<TextInput>;
 }
 
-export function NoteBodyField({ body, onChange, ref }: NoteBodyFieldProps) {
+export function NoteBodyField({
+  body,
+  onChange,
+  maxHeight,
+  onLayout,
+  ...inputProps
+}: NoteBodyFieldProps) {
   const { t } = useTranslation();
   const sharedStyles = useSharedStyles();
   const styles = useStyles();
@@ -26,9 +33,9 @@ export function NoteBodyField({ body, onChange, ref }: NoteBodyFieldProps) {
   return (
     <>
       {!!error && <Banner kind="error" message={error} />}
-      <View style={[sharedStyles.card, styles.field]}>
+      <View style={[sharedStyles.card, styles.field, { maxHeight }]} onLayout={onLayout}>
         <AppTextInput
-          ref={ref}
+          {...inputProps}
           multiline
           label={t('notes.editor.bodyLabel')}
           placeholder={t('notes.editor.bodyPlaceholder')}

@@ -8,6 +8,7 @@ import { FormRow } from '@/components/common/FormRow';
 import { ActionBar } from '@/components/ui/ActionBar';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollColumn } from '@/components/ui/ScrollColumn';
+import { useFormScroll } from '@/components/useFormScroll';
 import type { Note } from '@/domain/note';
 import { getFirstLine, MAX_CHARACTER_COUNTS } from '@/domain/noteText';
 import { useNotes, useNotesStatus } from '@/stores/notes';
@@ -27,6 +28,7 @@ interface NoteFormProps {
 export function NoteForm({ initialNote, onClose }: NoteFormProps) {
   const { t } = useTranslation();
   const bodyInputRef = useRef<TextInput>(null);
+  const { scrollProps, viewportHeight, getSectionProps, getInputProps } = useFormScroll<'body'>();
   const { draft, isBlank, updateDraft, deleteDraft } = useNoteDraft(initialNote);
   const hasWriteFailure = useNotesStatus((status) => status.hasWriteFailure);
   const updatedLabel = useUpdatedLabel(useNotes((state) => state.notesById[draft.id]));
@@ -66,7 +68,7 @@ export function NoteForm({ initialNote, onClose }: NoteFormProps) {
         </ActionBar>
       }
     >
-      <ScrollColumn>
+      <ScrollColumn {...scrollProps}>
         <WriteFailureBanner />
         <FormRow label={t('notes.editor.titleLabel')} {...titleMessages}>
           <AppTextInput
@@ -86,6 +88,9 @@ export function NoteForm({ initialNote, onClose }: NoteFormProps) {
           ref={bodyInputRef}
           body={draft.body}
           onChange={(body) => updateDraft({ body })}
+          maxHeight={viewportHeight}
+          {...getSectionProps('body')}
+          {...getInputProps('body')}
         />
       </ScrollColumn>
     </Screen>
