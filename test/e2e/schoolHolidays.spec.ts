@@ -111,3 +111,10 @@ test('names follow the language', async ({ page }) => {
   await expect(page.getByRole('button', { name: 'Bayern' })).toBeVisible();
   await expect(page.getByRole('button', { name: 'Sommerferien' })).toBeVisible();
 });
+
+test('the region search matches a name in the other language', async ({ page }) => {
+  const screen = await openSchoolHolidays(page);
+  await screen.getByTestId('choose-region-button').click();
+  await page.getByTestId('option-list').getByPlaceholder('Search').fill('Bayern');
+  await expect(page.getByRole('radio')).toHaveText([/^Bavaria/]);
+});
