@@ -1,3 +1,4 @@
+import { useGuardedCellRenderer } from '@/app/shell/useGuardedCellRenderer';
 import { RowList } from '@/components/ui/RowList';
 import { useScrollReset } from '@/components/useScrollReset';
 import type { Note } from '@/domain/note';
@@ -10,5 +11,14 @@ const renderNote = ({ item }: { item: Note }) => <NoteRow note={item} />;
 /** Scrolls to the top for a new `query`. */
 export function NoteList({ notes, query }: { notes: readonly Note[]; query: string }) {
   const listRef = useScrollReset<Note>(query);
-  return <RowList ref={listRef} data={notes} keyExtractor={getNoteId} renderItem={renderNote} />;
+  const cellRenderer = useGuardedCellRenderer(notes.length);
+  return (
+    <RowList
+      ref={listRef}
+      CellRendererComponent={cellRenderer}
+      data={notes}
+      keyExtractor={getNoteId}
+      renderItem={renderNote}
+    />
+  );
 }

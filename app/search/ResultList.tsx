@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useCalendars } from '@/app/calendars/calendarQueries';
+import { useGuardedCellRenderer } from '@/app/shell/useGuardedCellRenderer';
 import { AppButton } from '@/components/common/AppButton';
 import { AppText } from '@/components/common/AppText';
 import { Section } from '@/components/common/Section';
@@ -72,6 +73,8 @@ export const ResultList = memo(function ResultList({
     [notes, showsAllNotes, eventRows],
   );
 
+  const cellRenderer = useGuardedCellRenderer(rows.length);
+
   function appendPage() {
     if (eventRows.length === rowLimit) setPaging({ query, rowLimit: rowLimit + PAGE_ROW_COUNT });
   }
@@ -110,6 +113,7 @@ export const ResultList = memo(function ResultList({
     <RowList
       {...FILTERED_LIST_PROPS}
       ref={listRef}
+      CellRendererComponent={cellRenderer}
       data={rows}
       renderItem={renderRow}
       keyExtractor={getRowKey}
