@@ -7,7 +7,7 @@ import { expireUndoOffer } from '@/stores/snackbar';
 
 /**
  * Reloads the app in a new time zone, because Hermes caches the UTC offset until it restarts.
- * Every clock update checks the zone, so a reload that a guard refused is retried a minute later.
+ * Every clock update checks the zone, so a refused or failed reload is retried a minute later.
  */
 export function useTimeZoneReload(): void {
   const { device } = useServices();
@@ -19,7 +19,7 @@ export function useTimeZoneReload(): void {
       if (isReloading || device.getLocale().timeZone === launchTimeZone) return;
       isReloading = true;
       expireUndoOffer();
-      if (await runReloadGuards()) await device.reloadApp();
+      if (await runReloadGuards()) await device.reloadApp().catch(() => (isReloading = false));
       else isReloading = false;
     }
 
