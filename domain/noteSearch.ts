@@ -3,7 +3,8 @@ import { createSearchPredicate, normalizeSearchText } from './searchText';
 
 const normalizedTexts = new WeakMap<Note, string>();
 
-function getNormalizedText(note: Note): string {
+/** Cached per `Note` object. */
+export function getNormalizedText(note: Note): string {
   const text = normalizedTexts.get(note) ?? normalizeSearchText(`${note.title}\n${note.body}`);
   normalizedTexts.set(note, text);
   return text;

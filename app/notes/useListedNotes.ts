@@ -4,6 +4,8 @@ import { useCallback, useMemo, useState } from 'react';
 import { sortNotes, type Note } from '@/domain/note';
 import { useNotes } from '@/stores/notes';
 
+import { useSearchPreparation } from './useSearchPreparation';
+
 /**
  * The notes, last updated first. It follows the store only while the screen has the focus, so a
  * keystroke in the editor sorts and renders no list.
@@ -16,5 +18,7 @@ export function useListedNotes(): Note[] {
       return useNotes.subscribe((state) => setSnapshot(state));
     }, []),
   );
-  return useMemo(() => sortNotes(Object.values(notesById), 'updatedAt'), [notesById]);
+  const notes = useMemo(() => sortNotes(Object.values(notesById), 'updatedAt'), [notesById]);
+  useSearchPreparation(notes);
+  return notes;
 }
