@@ -4,8 +4,15 @@ import { expect, openApp, test } from './support/app';
 import { findAxeViolations } from './support/axe';
 import { runTourSection, TOUR_SECTION_NAMES } from './support/screenTour';
 
-for (const palette of PALETTE_NAMES) {
-  for (const sectionName of TOUR_SECTION_NAMES) {
+/** The sections rotate through the palettes. E2E_ALL_PALETTES=1 runs each section in all three. */
+function getPaletteNames(sectionIndex: number) {
+  return process.env.E2E_ALL_PALETTES
+    ? PALETTE_NAMES
+    : [PALETTE_NAMES[sectionIndex % PALETTE_NAMES.length]];
+}
+
+for (const [sectionIndex, sectionName] of TOUR_SECTION_NAMES.entries()) {
+  for (const palette of getPaletteNames(sectionIndex)) {
     test(`axe finds no violation in ${sectionName}, ${palette} light and dark`, async ({
       page,
     }) => {
