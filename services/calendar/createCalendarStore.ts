@@ -104,6 +104,13 @@ export function createCalendarStore(
       }),
 
     async openInCalendarApp(event) {
+      if (platform === 'android') {
+        // Android views the series row, which remains when the occurrence is gone.
+        await runTask('command', async () =>
+          (await calendarModule.getEvent(event.id)).openInCalendar({}),
+        );
+        return;
+      }
       const { calendar, handle } = await readTarget(event);
       // On iOS the call settles when the system dialog closes, so it runs outside the queue.
       const dialogResult = calendar.allowsModifications

@@ -298,6 +298,14 @@ describe('a series on android only', () => {
     expect(listDays('Match')).toEqual([13]);
   });
 
+  test('the series opens in the calendar app after its occurrence was deleted', async () => {
+    const { store, fake, getOnlyEvent } = createSeriesHarness('android');
+    const event = await getOnlyEvent('2027-04-13');
+    await store.deleteEvent(event, 'single');
+    await store.openInCalendarApp(event);
+    expect(fake.getOpenedEventIds()).toEqual([event.id]);
+  });
+
   test('"single" is withheld for a day after the creation, also after a restart', async () => {
     const { store, createStore } = createCalendarHarness('android');
     const nowSpy = jest.spyOn(Date, 'now').mockReturnValue(0);
