@@ -1,4 +1,5 @@
 import { expect, getDayCell, leaveAndReturn, openApp, PLATFORMS, test } from './support/app';
+import { changePermission } from './support/system';
 
 function createContact(name, day, month, year = undefined) {
   return { id: name, name, birthday: { day, month, year } };
@@ -83,9 +84,7 @@ for (const platform of PLATFORMS) {
       await expect(getRows(page)).toHaveCount(2);
       await expect(getScreen(page)).not.toContainText('Contacts access needed');
 
-      await leaveAndReturn(page, () =>
-        page.evaluate(() => devControls.setPermission('contacts', 'denied')),
-      );
+      await changePermission(page, 'contacts', 'denied');
       await expect(getRows(page)).toHaveText([/Lena/]);
       await getScreen(page).getByRole('button', { name: 'Open system settings' }).click();
       await expect(getRows(page)).toHaveCount(2);
@@ -190,9 +189,7 @@ test('iOS: the Birthdays calendar appears only without contact birthdays', async
   await expect(cell).toContainText('Jonas Weber turns 8');
   await expect(cell.getByTestId('event-row')).toHaveCount(0);
 
-  await leaveAndReturn(page, () =>
-    page.evaluate(() => devControls.setPermission('contacts', 'denied')),
-  );
+  await changePermission(page, 'contacts', 'denied');
   await expect(cell.getByTestId('event-row')).toContainText('Jonas’s Birthday');
   await expect(cell).not.toContainText('turns 8');
 });

@@ -5,7 +5,6 @@ import type { DevCalendar, DevScenario } from '@/dev/DevScenario';
 import {
   CALENDARS,
   expect,
-  getDayCell,
   leaveAndReturn,
   openApp,
   PLATFORMS,
@@ -13,6 +12,7 @@ import {
   test,
   VIEWPORTS,
 } from './support/app';
+import { getEventRows } from './support/events';
 
 const SCHOOL_CALENDAR = { ...CALENDARS[0]!, id: 'school', title: 'School' };
 const EVENTS = CALENDARS.map(({ id, title }, index) => ({
@@ -22,10 +22,6 @@ const EVENTS = CALENDARS.map(({ id, title }, index) => ({
   startDate: `2027-03-31T1${index}:00:00Z`,
   endDate: `2027-03-31T1${index}:30:00Z`,
 }));
-
-function getEventRows(page: Page) {
-  return getDayCell(page, '2027-03-31').getByTestId('event-row');
-}
 
 function getCheckbox(page: Page, title: string) {
   return page.getByRole('checkbox', { name: new RegExp(`^${title},`) });

@@ -1,13 +1,4 @@
-import {
-  CALENDARS,
-  expect,
-  getDayCell,
-  leaveAndReturn,
-  openApp,
-  PLATFORMS,
-  test,
-  VIEWPORTS,
-} from './support/app';
+import { CALENDARS, expect, getDayCell, openApp, PLATFORMS, test, VIEWPORTS } from './support/app';
 import {
   failNextWrite,
   getEventRow,
@@ -18,6 +9,7 @@ import {
   setDate,
   setTime,
 } from './support/events';
+import { changePermission } from './support/system';
 
 for (const platform of PLATFORMS) {
   test.describe(`creating an event on ${platform}`, () => {
@@ -172,9 +164,7 @@ for (const platform of PLATFORMS) {
     test('the draft survives a revoked permission', async ({ page }) => {
       await openApp(page, { platform });
       await openNewEvent(page, 'Lunch');
-      await leaveAndReturn(page, () =>
-        page.evaluate(() => devControls.setPermission('calendar', 'denied')),
-      );
+      await changePermission(page, 'calendar', 'denied');
       const editor = page.getByTestId('event-editor');
       await expect(editor).toContainText('Calendar access needed');
       await editor.getByRole('button', { name: 'Open system settings' }).click();

@@ -1,5 +1,3 @@
-import type { Page } from '@playwright/test';
-
 import { expect, leaveAndReturn, openApp, PLATFORMS, relaunchApp, test } from './support/app';
 import {
   DENTIST,
@@ -10,15 +8,7 @@ import {
   saveEvent,
   selectOption,
 } from './support/events';
-
-/** Returns a function that changes the zone, which Playwright's own `timezoneId` cannot do. */
-async function emulateTimeZone(page: Page, initialZone: string) {
-  const client = await page.context().newCDPSession(page);
-  const setTimeZone = (timezoneId: string) =>
-    client.send('Emulation.setTimezoneOverride', { timezoneId });
-  await setTimeZone(initialZone);
-  return setTimeZone;
-}
+import { emulateTimeZone } from './support/system';
 
 for (const platform of PLATFORMS) {
   test.describe(`a change in another app on ${platform}`, () => {

@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { getMaxLineOctetCount, parseICalendarEvents } from '../support/parseICalendar';
 import { CALENDARS, expect, getDayCell, openApp, PLATFORMS, test } from './support/app';
 import { BAVARIA, openHolidays, sendICalendar } from './support/datedEntries';
+import { getStoredEvents } from './support/events';
 
 const NEW_YEAR_EVENT = {
   id: 'new-year',
@@ -29,10 +30,6 @@ const EXPORTS = [
     firstEvent: { uid: 'moon-2027-01-07-europe-berlin-new-moon@app', summary: 'New moon' },
   },
 ];
-
-function getDeviceEvents(page: Page) {
-  return page.evaluate(() => devControls.getEvents('2027-01-01', '2027-12-31'));
-}
 
 async function addToFamilyCalendar(page: Page) {
   await page.getByTestId('add-to-calendar-button').click();
@@ -72,11 +69,11 @@ for (const platform of PLATFORMS) {
     await expect(page.getByTestId('addition-report')).toHaveText(
       '11 dates were added to “Family”. 1 date was already there.',
     );
-    expect(await getDeviceEvents(page)).toHaveLength(12);
+    expect(await getStoredEvents(page)).toHaveLength(12);
 
     await page.getByTestId('undo-button').click();
     await expect(page.getByTestId('snackbar')).toContainText('The added dates were removed.');
-    expect(await getDeviceEvents(page)).toMatchObject([NEW_YEAR_EVENT]);
+    expect(await getStoredEvents(page)).toMatchObject([NEW_YEAR_EVENT]);
   });
 
   test(`completes after a failed write without duplicates on ${platform}`, async ({ page }) => {
@@ -91,7 +88,7 @@ for (const platform of PLATFORMS) {
 
     await addToFamilyCalendar(page);
     await expect(report).toHaveText('Nothing was added to “Family”. 12 dates were already there.');
-    expect(await getDeviceEvents(page)).toHaveLength(12);
+    expect(await getStoredEvents(page)).toHaveLength(12);
     await page.getByTestId('dismiss-button').click();
     await page.getByTestId('tab-week').click();
     const dayCell = getDayCell(page, '2027-03-29');

@@ -2,15 +2,9 @@ import type { Page } from '@playwright/test';
 
 import type { DevScenario } from '@/dev/DevScenario';
 
-import {
-  expect,
-  getDayCell,
-  leaveAndReturn,
-  openApp,
-  PLATFORMS,
-  relaunchApp,
-  test,
-} from './support/app';
+import { expect, getDayCell, openApp, PLATFORMS, relaunchApp, test } from './support/app';
+import { getEventRows } from './support/events';
+import { changePermission } from './support/system';
 
 const FIRST_LAUNCH: Partial<DevScenario> = {
   permissions: { calendar: 'undetermined', contacts: 'undetermined' },
@@ -28,19 +22,6 @@ const FIRST_LAUNCH: Partial<DevScenario> = {
 
 function getButton(page: Page, name: string) {
   return page.getByRole('button', { name, exact: true });
-}
-
-function getEventRows(page: Page) {
-  return getDayCell(page, '2027-03-31').getByTestId('event-row');
-}
-
-function changeInSystemSettings(
-  page: Page,
-  ...change: Parameters<typeof devControls.setPermission>
-) {
-  return leaveAndReturn(page, () =>
-    page.evaluate((parameters) => devControls.setPermission(...parameters), change),
-  );
 }
 
 for (const platform of PLATFORMS) {
@@ -72,17 +53,17 @@ for (const platform of PLATFORMS) {
     test('a change in the system settings takes effect on return', async ({ page }) => {
       await openApp(page, { ...FIRST_LAUNCH, platform, permissions: {} });
       await expect(getDayCell(page, '2027-04-01')).toContainText('Mira');
-      await changeInSystemSettings(page, 'calendar', 'denied');
+      await changePermission(page, 'calendar', 'denied');
       await expect(page.getByText('Calendar access needed')).toBeVisible();
       await expect(page.getByTestId('event-row')).toHaveCount(0);
 
-      await changeInSystemSettings(page, 'calendar', 'granted');
+      await changePermission(page, 'calendar', 'granted');
       await expect(getEventRows(page)).toHaveText([/Review/]);
       await expect(page.getByTestId('week-read-error')).toHaveCount(0);
 
-      await changeInSystemSettings(page, 'contacts', 'denied');
+      await changePermission(page, 'contacts', 'denied');
       await expect(getDayCell(page, '2027-04-01')).not.toContainText('Mira');
-      await changeInSystemSettings(page, 'contacts', 'granted');
+      await changePermission(page, 'contacts', 'granted');
       await expect(getDayCell(page, '2027-04-01')).toContainText('Mira');
     });
   });

@@ -24,7 +24,7 @@ for (const [deviceName, viewport] of Object.entries(VIEWPORTS)) {
   test.describe(deviceName, () => {
     test.use({ viewport });
 
-    test('acceptance 7: the week can start on Sunday', async ({ page }) => {
+    test('the week can start on Sunday', async ({ page }) => {
       await openApp(page);
       await chooseSetting(page, 'Sunday');
       await expect(page.getByRole('button', { name: /day, .* 2027/ })).toHaveText([
@@ -39,7 +39,7 @@ for (const [deviceName, viewport] of Object.entries(VIEWPORTS)) {
       await expect(page.getByTestId('week-number')).toHaveText('W 13');
     });
 
-    test('acceptance 8: times follow the 12-hour format', async ({ page }) => {
+    test('times follow the 12-hour format', async ({ page }) => {
       await openApp(page, { events: [REVIEW] });
       await expect(getDayCell(page, '2027-03-30')).toContainText('14:30');
       await chooseSetting(page, '12h');

@@ -7,6 +7,7 @@ import {
   test,
   VIEWPORTS,
 } from './support/app';
+import { emulateTimeZone } from './support/system';
 import {
   createDevEvent,
   dragPages,
@@ -22,7 +23,7 @@ for (const [deviceName, viewport] of Object.entries(VIEWPORTS)) {
   test.describe(deviceName, () => {
     test.use({ viewport });
 
-    test('acceptance 5: three swipes forward and Home both flip the page', async ({ page }) => {
+    test('three swipes forward and Home both flip the page', async ({ page }) => {
       await openApp(page);
       for (const expectedNumber of ['W 14', 'W 15', 'W 16']) {
         await dragPages(page, { x: -0.4 });
@@ -36,7 +37,7 @@ for (const [deviceName, viewport] of Object.entries(VIEWPORTS)) {
       await expect(page.getByRole('img', { name: 'Bookmark: this week' })).toBeVisible();
     });
 
-    test('acceptance 6: Go to Date opens the week of a leap day', async ({ page }) => {
+    test('Go to Date opens the week of a leap day', async ({ page }) => {
       await openApp(page);
       await expect(page.getByTestId('leap-year-mark')).toHaveCount(0);
       await goToDate(page, '2028-02-29');
@@ -157,10 +158,7 @@ test.describe('time zone change', () => {
   test.use({ timezoneId: '' });
 
   test('the app follows the device to Lisbon, back into the previous week', async ({ page }) => {
-    const session = await page.context().newCDPSession(page);
-    const setTimeZone = (timezoneId) =>
-      session.send('Emulation.setTimezoneOverride', { timezoneId });
-    await setTimeZone('Europe/Berlin');
+    const setTimeZone = await emulateTimeZone(page, 'Europe/Berlin');
     await openApp(page, {}, '2027-08-01T22:30:00Z');
     await expect(getWeekNumber(page)).toHaveText('W 31');
     await Promise.all([

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { expect, getDayCell, pickDate, pickTime, pressAndHold } from './app';
+import { expect, getDayCell, NOW, pickDate, pickTime, pressAndHold } from './app';
 
 export const DENTIST = {
   id: 'dentist',
@@ -27,8 +27,12 @@ export const TRAINING_DATES = ['04-06', '04-08', '04-13', '04-15', '04-20', '04-
 /** The Monday of the second week of `TRAINING`. */
 export const TRAINING_WEEK_NOW = '2027-04-12T09:00:00+02:00';
 
+export function getEventRows(page: Page, date = NOW.slice(0, 10)) {
+  return getDayCell(page, date).getByTestId('event-row');
+}
+
 export function getEventRow(page: Page, date: string, title: string) {
-  return getDayCell(page, date).getByTestId('event-row').filter({ hasText: title });
+  return getEventRows(page, date).filter({ hasText: title });
 }
 
 /** The occurrences in the device's calendar, ordered by start. */
