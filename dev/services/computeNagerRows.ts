@@ -1,4 +1,4 @@
-import type { HolidaysTypes } from 'date-holidays';
+import Holidays, { type HolidaysTypes } from 'date-holidays';
 
 import { findGermanHolidayName } from '@/locales/de/holidayNames';
 import { findHolidayCountry } from '@/services/holidays/holidayCountries';
@@ -65,7 +65,6 @@ function yieldToEventLoop(): Promise<unknown> {
 
 /** Computes the body of a Nager.Date v4 response with date-holidays, one subdivision per task. */
 export async function computeNagerRows({ countryCode, year }: CountryYear) {
-  const { default: Holidays } = await import('date-holidays');
   const subdivisions = findHolidayCountry(countryCode)?.subdivisions ?? [];
   const regionCodes =
     subdivisions.length > 0 ? subdivisions.map(({ code }) => code) : [countryCode];

@@ -2,8 +2,6 @@ import type { PreviewContext } from '@/dev/PreviewContext';
 import { createHolidayProvider } from '@/services/holidays/createHolidayProvider';
 import { createFakeNetwork, type FakeResponse } from '@/test/fakes/fakeNetwork';
 
-import { computeNagerRows } from './computeNagerRows';
-
 const V4_URL_PATTERN = /^https:\/\/nagerholidays\.com\/api\/v4\/Holidays\/([A-Z]{2})\/(\d+)$/;
 const MAX_YEAR_DISTANCE = 5;
 
@@ -13,6 +11,8 @@ async function handleRequest(url: string): Promise<FakeResponse> {
   if (!countryCode) return { status: 404 };
   const year = Number(yearText);
   if (Math.abs(year - new Date().getFullYear()) > MAX_YEAR_DISTANCE) return { status: 400 };
+  // The development server serves a lazy chunk only if its entry module is inside dev/.
+  const { computeNagerRows } = await import('./computeNagerRows');
   const rows = await computeNagerRows({ countryCode, year });
   return rows.length > 0 ? { status: 200, body: JSON.stringify(rows) } : { status: 204 };
 }
