@@ -1,6 +1,7 @@
 import { events as germanTexts } from '@/locales/de/events';
 import { events as englishTexts } from '@/locales/en/events';
 import { createSeededRandom } from '@/test/fakes/calendar/seededRandom';
+import type { StorageFaults } from '@/test/fakes/fakeStorage';
 
 import { expect, leaveAndReturn, openApp, PLATFORMS, relaunchApp, test } from './support/app';
 import { changePermission } from './support/system';
@@ -43,7 +44,7 @@ function createRandomFaults(getRandom) {
     storage: {
       readPrefix: getRandom() < 0.15 ? '' : undefined,
       writePrefix: getRandom() < 0.15 ? '' : undefined,
-    },
+    } satisfies StorageFaults,
     isOffline: getRandom() < 0.4,
   };
 }
