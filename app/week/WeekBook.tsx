@@ -46,6 +46,7 @@ export const WeekBook = memo(function WeekBook({
       styles: createCellStyles(theme, layout),
       actions,
       calendarsById,
+      eventAccessibilityActions: [{ name: 'delete', label: t('common.delete') }],
       formatters,
       t,
     };

@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 import { createContext, use } from 'react';
+import type { AccessibilityActionInfo } from 'react-native';
 
 import type { Formatters } from '@/locales/formatters';
 
@@ -14,6 +15,7 @@ interface WeekView {
   styles: CellStyles;
   actions: WeekActions;
   calendarsById: CalendarsById;
+  eventAccessibilityActions: AccessibilityActionInfo[];
   formatters: Formatters;
   t: TFunction;
 }

@@ -1,7 +1,7 @@
 import type { KeyValueStorage } from '@/services/KeyValueStorage';
 
 /** Reads and writes of the keys that start with these prefixes reject. `''` matches every key. */
-export interface StorageFaults {
+interface StorageFaults {
   readPrefix?: string;
   writePrefix?: string;
 }

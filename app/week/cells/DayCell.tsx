@@ -22,6 +22,7 @@ export const DayCell = memo(function DayCell({
 }: DayCellProps) {
   const { layout, styles, actions, t } = useWeekView();
   const { day, isToday } = headerProps;
+  const columns = layOutDayCell(day, layout, highlightedEventKey);
 
   function renderRow(row: DayCellRow) {
     const labelProps = { canWrap: row.canWrap, onPress: () => actions.openDaySheet(day.date) };
@@ -83,25 +84,29 @@ export const DayCell = memo(function DayCell({
         pressed && styles.pressed,
       ]}
     >
-      {Array.from({ length: layout.rowCount - 1 }, (_, rowIndex) => (
-        <View
-          key={rowIndex}
-          style={[
-            styles.rule,
-            {
-              top: layout.headerHeight + (rowIndex + 1) * layout.rowHeight - 1,
-            },
-          ]}
-        />
-      ))}
+      {/* The two borders of one view draw two ruled lines. */}
+      {Array.from({ length: Math.floor(layout.rowCount / 2) }, (_, pairIndex) => {
+        const rowIndex = 2 * pairIndex + 1;
+        const top = layout.headerHeight + rowIndex * layout.rowHeight - 1;
+        return (
+          <View
+            key={top}
+            style={[styles.rules, rowIndex < layout.rowCount - 1 && styles.bottomBorder, { top }]}
+          />
+        );
+      })}
       <DayHeader {...headerProps} />
-      <View style={styles.columns}>
-        {layOutDayCell(day, layout, highlightedEventKey).map((rows, columnIndex) => (
-          <View key={columnIndex} style={styles.column}>
-            {rows.map(renderRow)}
-          </View>
-        ))}
-      </View>
+      {columns.length > 1 ? (
+        <View style={styles.columns}>
+          {columns.map((rows, columnIndex) => (
+            <View key={columnIndex} style={styles.column}>
+              {rows.map(renderRow)}
+            </View>
+          ))}
+        </View>
+      ) : (
+        columns[0]?.map(renderRow)
+      )}
     </Pressable>
   );
 });

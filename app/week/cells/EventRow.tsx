@@ -23,7 +23,8 @@ export const EventRow = memo(function EventRow({
   canWrap,
   isHighlighted,
 }: EventRowProps) {
-  const { layout, styles, actions, calendarsById, formatters, t } = useWeekView();
+  const { layout, styles, actions, calendarsById, eventAccessibilityActions, formatters, t } =
+    useWeekView();
   const theme = useTheme();
   const calendar = calendarsById.get(event.calendarId);
   const color = calendar?.color ?? theme.textSecondary;
@@ -36,7 +37,7 @@ export const EventRow = memo(function EventRow({
       aria-label={[title, description, isInSeries && t('week.repeats'), calendar?.title]
         .filter(Boolean)
         .join(', ')}
-      accessibilityActions={[{ name: 'delete', label: t('common.delete') }]}
+      accessibilityActions={eventAccessibilityActions}
       onAccessibilityAction={() => actions.deleteEvent(event)}
       testID="event-row"
       onPress={() => actions.openEvent(event)}

@@ -43,12 +43,13 @@ export function createCellStyles(
     bottomBorder: { borderBottomWidth: 1 },
     today: { backgroundColor: theme.tint },
     pressed: { backgroundColor: theme.strongTint },
-    rule: {
+    rules: {
       position: 'absolute',
       left: ruleInset,
       right: ruleInset,
-      height: 1,
-      backgroundColor: theme.tint,
+      height: rowHeight + 1,
+      borderTopWidth: 1,
+      borderColor: theme.tint,
     },
     dayLabel: { ...dayLabel, color: theme.text },
     accentDayLabel: { ...dayLabel, color: theme.accent },
