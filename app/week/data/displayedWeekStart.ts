@@ -7,9 +7,6 @@ import { showDate, useDisplayedWeek, type DisplayedWeekState } from '@/stores/di
 import { runAfterNextFrame } from '@/stores/runAfterNextFrame';
 import { updateSettings, useSettings } from '@/stores/settings';
 
-/** Keeps the storage write out of the first frames of a flip. */
-const SAVE_DELAY_MS = 100;
-
 function getConfiguredWeekStart(date: LocalDate): LocalDate {
   return getWeekStart(date, useSettings.getState().firstWeekday);
 }
@@ -67,22 +64,16 @@ export function restoreDisplayedWeek(): void {
   showDate(isOtherWeek ? getMidweekDate(lastWeekStart) : today);
 }
 
+function saveDisplayedWeek(): void {
+  updateSettings({
+    lastWeekStart: getDisplayedWeekStart(),
+    lastWeekSavedOn: useClock.getState().today,
+  });
+}
+
 /** Saves the displayed week, and follows today past midnight while the current week is displayed. */
 export function useDisplayedWeekSync(): void {
-  useEffect(() => {
-    let saveTimer: ReturnType<typeof setTimeout>;
-    return useDisplayedWeek.subscribe(() => {
-      clearTimeout(saveTimer);
-      saveTimer = setTimeout(
-        () =>
-          updateSettings({
-            lastWeekStart: getDisplayedWeekStart(),
-            lastWeekSavedOn: useClock.getState().today,
-          }),
-        SAVE_DELAY_MS,
-      );
-    });
-  }, []);
+  useEffect(() => subscribeAfterFrame(saveDisplayedWeek), []);
 
   useEffect(
     () =>
