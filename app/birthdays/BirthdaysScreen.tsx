@@ -2,7 +2,6 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useGuardedCellRenderer } from '@/app/shell/useGuardedCellRenderer';
 import { SearchField } from '@/components/common/SearchField';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { ActionBar } from '@/components/ui/ActionBar';
@@ -49,8 +48,6 @@ export function BirthdaysScreen() {
     return birthdays.filter(({ birthday }) => matchesQuery(birthday.normalizedName));
   }, [birthdays, showsAll, query]);
 
-  const cellRenderer = useGuardedCellRenderer(rows.length);
-
   function getSubtitle() {
     if (!hasBirthdays) return t('birthdays.subtitle');
     if (rows === birthdays) return t(`birthdays.counts.${filter}`, { count: rows.length });
@@ -84,7 +81,6 @@ export function BirthdaysScreen() {
       <RowList
         {...FILTERED_LIST_PROPS}
         ref={listRef}
-        CellRendererComponent={cellRenderer}
         data={rows}
         renderItem={renderRow}
         ListHeaderComponent={notices}

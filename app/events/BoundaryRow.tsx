@@ -7,12 +7,11 @@ import { FormRow } from '@/components/common/FormRow';
 import { createStylesHook } from '@/components/theme/theme';
 import { DatePickerDialog, TimePickerDialog } from '@/components/ui/PickerDialogs';
 import { useFormatters } from '@/components/useFormatters';
+import { useShortDateFormat } from '@/components/useShortDateFormat';
 import { BORDER_RADIUS, SPACING, TOUCH_TARGET_SIZE } from '@/constants/layout';
 import type { EventTiming } from '@/domain/calendarEvent';
 import { getBoundary, type TimingBoundary, type WallClockChange } from '@/domain/draftTiming';
 import { getMinuteOfDay } from '@/domain/localDate';
-
-import { useShortDateFormat } from './useShortDateFormat';
 
 interface BoundaryRowProps {
   boundary: TimingBoundary;

@@ -8,6 +8,7 @@ import { Icon } from '@/components/common/Icon';
 import { SelectRow } from '@/components/common/SelectRow';
 import { OptionList } from '@/components/ui/OptionList';
 import { DatePickerDialog } from '@/components/ui/PickerDialogs';
+import { useShortDateFormat } from '@/components/useShortDateFormat';
 import { getTimingDates } from '@/domain/calendarEvent';
 import { getSkippedPeriods, RECURRENCE_PRESETS } from '@/domain/draftRecurrence';
 import type { LocalDate } from '@/domain/localDate';
@@ -15,7 +16,6 @@ import { useServices } from '@/services/Services';
 
 import { formatRule } from './eventLabels';
 import type { EventEditor } from './useEventEditor';
-import { useShortDateFormat } from './useShortDateFormat';
 
 const NO_PRESET_INDEX = -1;
 

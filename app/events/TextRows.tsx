@@ -5,11 +5,10 @@ import { AppText } from '@/components/common/AppText';
 import { ColorDot } from '@/components/common/ColorDot';
 import { FormRow, type FormRowProps } from '@/components/common/FormRow';
 import { useFormatters } from '@/components/useFormatters';
+import { useShortDateFormat } from '@/components/useShortDateFormat';
 import { SPACING } from '@/constants/layout';
 import type { EventTiming } from '@/domain/calendarEvent';
 import { getBoundary } from '@/domain/draftTiming';
-
-import { useShortDateFormat } from './useShortDateFormat';
 
 interface TextRowProps extends FormRowProps {
   value: string;

@@ -7,10 +7,9 @@ import { FormControl } from '@/components/common/FormControl';
 import { FormRow } from '@/components/common/FormRow';
 import { Icon } from '@/components/common/Icon';
 import { DatePickerDialog } from '@/components/ui/PickerDialogs';
+import { useShortDateFormat } from '@/components/useShortDateFormat';
 import type { LocalDate } from '@/domain/localDate';
 import { useToday } from '@/stores/clock';
-
-import { useNoteDateLabel } from './useNoteDateLabel';
 
 interface NoteDateRowProps {
   date: LocalDate | undefined;
@@ -22,7 +21,8 @@ export function NoteDateRow({ date, onChange }: NoteDateRowProps) {
   const today = useToday();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const label = t('notes.editor.dateLabel');
-  const value = useNoteDateLabel(date) ?? t('notes.editor.noDate');
+  const formatShortDate = useShortDateFormat();
+  const value = date ? formatShortDate(date) : t('notes.editor.noDate');
   return (
     <FormRow label={label}>
       <FormControl

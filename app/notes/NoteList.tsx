@@ -1,4 +1,3 @@
-import { useGuardedCellRenderer } from '@/app/shell/useGuardedCellRenderer';
 import { RowList } from '@/components/ui/RowList';
 import { useScrollReset } from '@/components/useScrollReset';
 import type { Note } from '@/domain/note';
@@ -11,14 +10,5 @@ const renderNote = ({ item }: { item: Note }) => <NoteRow note={item} />;
 /** Scrolls to the top for a new `query`. */
 export function NoteList({ notes, query }: { notes: readonly Note[]; query: string }) {
   const listRef = useScrollReset<Note>(query);
-  const cellRenderer = useGuardedCellRenderer(notes.length);
-  return (
-    <RowList
-      ref={listRef}
-      CellRendererComponent={cellRenderer}
-      data={notes}
-      keyExtractor={getNoteId}
-      renderItem={renderNote}
-    />
-  );
+  return <RowList ref={listRef} data={notes} keyExtractor={getNoteId} renderItem={renderNote} />;
 }

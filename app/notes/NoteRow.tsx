@@ -6,6 +6,7 @@ import { rootNavigation } from '@/app/navigation/routes';
 import { AppText } from '@/components/common/AppText';
 import { Chip } from '@/components/common/Chip';
 import { createStylesHook } from '@/components/theme/theme';
+import { useShortDateFormat } from '@/components/useShortDateFormat';
 import { SPACING } from '@/constants/layout';
 import type { Note } from '@/domain/note';
 import { getPreviewLine } from '@/domain/noteText';
@@ -13,14 +14,14 @@ import { useToday } from '@/stores/clock';
 
 import { deleteNoteWithUndo } from './deleteNoteWithUndo';
 import { SwipeToDeleteRow } from './SwipeToDeleteRow';
-import { useNoteDateLabel } from './useNoteDateLabel';
 import { useUpdatedLabel } from './useUpdatedLabel';
 
 export const NoteRow = memo(function NoteRow({ note }: { note: Note }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const today = useToday();
-  const dateLabel = useNoteDateLabel(note.date);
+  const formatShortDate = useShortDateFormat();
+  const dateLabel = note.date && formatShortDate(note.date);
   const updatedLabel = useUpdatedLabel(note);
   const previewLine = getPreviewLine(note);
   return (

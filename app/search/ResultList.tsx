@@ -3,16 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useCalendars } from '@/app/calendars/calendarQueries';
-import { useGuardedCellRenderer } from '@/app/shell/useGuardedCellRenderer';
 import { AppButton } from '@/components/common/AppButton';
 import { AppText } from '@/components/common/AppText';
 import { Section } from '@/components/common/Section';
 import { createStylesHook } from '@/components/theme/theme';
-import { RowList } from '@/components/ui/RowList';
 import { useFormatters } from '@/components/useFormatters';
-import { useScrollReset } from '@/components/useScrollReset';
 import { SPACING } from '@/constants/layout';
-import { FILTERED_LIST_PROPS } from '@/constants/lists';
 import type { DateGroup } from '@/domain/eventSearch';
 import type { Note } from '@/domain/note';
 import { getSearchExcerpt } from '@/domain/searchExcerpt';
@@ -20,6 +16,7 @@ import { useToday } from '@/stores/clock';
 
 import { EventResult } from './EventResult';
 import { NoteResult } from './NoteResult';
+import { PagedRows } from './PagedRows';
 import { ScanNotice, type ScanNoticeProps } from './ScanNotice';
 import { createEventRows, createNoteRows, type SearchRow } from './searchRows';
 
@@ -28,12 +25,6 @@ interface ResultListProps extends ScanNoticeProps {
   notes: readonly Note[];
   eventGroups: readonly DateGroup[];
 }
-
-/** FlashList computes a layout for every row of its data, so rows are added as the user scrolls. */
-const PAGE_ROW_COUNT = 200;
-
-const getRowKey = (row: SearchRow) => row.key;
-const getRowKind = (row: SearchRow) => row.kind;
 
 function PastDivider() {
   const { t } = useTranslation();
@@ -58,28 +49,11 @@ export const ResultList = memo(function ResultList({
   const { formatDate } = useFormatters();
   const today = useToday();
   const { data: calendars } = useCalendars();
-  const listRef = useScrollReset<SearchRow>(query);
-  // Both values apply only to the query for which they were set.
-  const [paging, setPaging] = useState({ query, rowLimit: PAGE_ROW_COUNT });
   const [expandedQuery, setExpandedQuery] = useState<string>();
-  const rowLimit = paging.query === query ? paging.rowLimit : PAGE_ROW_COUNT;
   const showsAllNotes = expandedQuery === query || eventGroups.length === 0;
-  const eventRows = useMemo(
-    () => createEventRows(eventGroups, today, rowLimit),
-    [eventGroups, today, rowLimit],
-  );
-  const rows = useMemo(
-    () => [...createNoteRows(notes, showsAllNotes), ...eventRows],
-    [notes, showsAllNotes, eventRows],
-  );
+  const noteRows = useMemo(() => createNoteRows(notes, showsAllNotes), [notes, showsAllNotes]);
 
-  const cellRenderer = useGuardedCellRenderer(rows.length);
-
-  function appendPage() {
-    if (eventRows.length === rowLimit) setPaging({ query, rowLimit: rowLimit + PAGE_ROW_COUNT });
-  }
-
-  function renderRow({ item: row }: { item: SearchRow }) {
+  function renderRow(row: SearchRow) {
     switch (row.kind) {
       case 'notesHeading':
         return <Section title={t('common.tabs.Notes')} />;
@@ -94,33 +68,31 @@ export const ResultList = memo(function ResultList({
         );
       case 'pastDivider':
         return <PastDivider />;
-      case 'dateHeading': {
-        const dateText = formatDate(row.date, 'long');
-        return (
-          <Section title={row.date === today ? `${dateText} · ${t('common.today')}` : dateText} />
-        );
-      }
       case 'event': {
         const { event, date } = row;
         const calendar = calendars?.find(({ id }) => id === event.calendarId);
         const excerpt = getSearchExcerpt(event.notes, query, `${event.title} ${event.location}`);
-        return <EventResult event={event} date={date} calendar={calendar} excerpt={excerpt} />;
+        const heading =
+          formatDate(date, 'long') + (date === today ? ` · ${t('common.today')}` : '');
+        return (
+          <>
+            {row.isFirstOfDate && <Section title={heading} />}
+            <EventResult event={event} date={date} calendar={calendar} excerpt={excerpt} />
+          </>
+        );
       }
     }
   }
 
   return (
-    <RowList
-      {...FILTERED_LIST_PROPS}
-      ref={listRef}
-      CellRendererComponent={cellRenderer}
-      data={rows}
-      renderItem={renderRow}
-      keyExtractor={getRowKey}
-      getItemType={getRowKind}
-      onEndReached={appendPage}
-      onEndReachedThreshold={3}
-      ListHeaderComponent={<ScanNotice onRetry={onRetry} />}
+    <PagedRows
+      resetKey={query}
+      header={<ScanNotice onRetry={onRetry} />}
+      renderRows={(rowLimit) =>
+        [...noteRows, ...createEventRows(eventGroups, today, rowLimit)]
+          .slice(0, rowLimit)
+          .map(renderRow)
+      }
     />
   );
 });

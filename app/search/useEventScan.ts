@@ -18,7 +18,7 @@ import { useVisibleEvents } from '@/stores/pendingDeletions';
 import { useSettings } from '@/stores/settings';
 
 /** Inclusive offsets from the current month. */
-interface MonthSpan {
+export interface MonthSpan {
   firstOffset: number;
   lastOffset: number;
 }

@@ -4,6 +4,8 @@ import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 
 import { SPACING } from '@/constants/layout';
 
+import { useGuardedCellRenderer } from './useGuardedCellRenderer';
+
 /** By default FlashList keeps the first visible row in view, which hides rows inserted above it. */
 const SCROLL_ANCHORING = { disabled: true };
 
@@ -20,6 +22,7 @@ export function RowList<Item>({
   ...props
 }: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> }) {
   const listRef = useRef<FlashListRef<Item>>(null);
+  const cellRenderer = useGuardedCellRenderer(props.data?.length ?? 0);
   const [hasHeight, setHasHeight] = useState(true);
   const [scrollIndex, setScrollIndex] = useState(props.initialScrollIndex);
   useImperativeHandle<FlashListRef<Item> | null, FlashListRef<Item> | null>(
@@ -42,6 +45,7 @@ export function RowList<Item>({
           keyboardShouldPersistTaps="handled"
           maintainVisibleContentPosition={SCROLL_ANCHORING}
           ItemSeparatorComponent={RowSeparator}
+          CellRendererComponent={cellRenderer}
           {...props}
           ref={listRef}
           initialScrollIndex={scrollIndex && props.data?.[scrollIndex] ? scrollIndex : undefined}

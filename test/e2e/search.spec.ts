@@ -15,7 +15,7 @@ async function startSearch(page, query) {
   await page.getByTestId('search-input').fill(query);
 }
 
-/** The list recycles its rows, so their order in the document is not their order on the screen. */
+/** Compares the titles in their order on the screen. */
 async function expectTitles(page, expectedTitles) {
   const readTitles = () =>
     getResults(page).evaluateAll((rows) =>
