@@ -2,14 +2,15 @@ import { useTranslation } from 'react-i18next';
 
 import { selectCalendar, useReloadCalendarData } from '@/app/calendars/calendarQueries';
 import { openWeek, type StackScreenProps } from '@/app/navigation/routes';
+import { getDisplayedWeekStart } from '@/app/week/data/displayedWeekStart';
 import { getTimingDates, type DeviceCalendar, type EventTiming } from '@/domain/calendarEvent';
 import { areRangesOverlapping } from '@/domain/dateRange';
 import { getEventChanges, hasEdits, trimDraft } from '@/domain/eventDraft';
-import { getWeekRange, getWeekStart } from '@/domain/week';
+import { getWeekRange } from '@/domain/week';
 import { useServices } from '@/services/Services';
 import { useDisplayedWeek } from '@/stores/displayedWeek';
 import { hasPendingDeletion } from '@/stores/pendingDeletions';
-import { updateSettings, useSettings } from '@/stores/settings';
+import { updateSettings } from '@/stores/settings';
 import { expireUndoOffer } from '@/stores/snackbar';
 
 import { describeFailure } from './calendarFailures';
@@ -25,9 +26,8 @@ import { useStoredEvent, type StoredEvent } from './useStoredEvent';
 /** Stays on the displayed week if `timing` overlaps it. */
 function openWeekOf(timing: EventTiming): void {
   const { anchorDate } = useDisplayedWeek.getState();
-  const weekStart = getWeekStart(anchorDate, useSettings.getState().firstWeekday);
   const eventRange = getTimingDates(timing);
-  const isDisplayed = areRangesOverlapping(eventRange, getWeekRange(weekStart));
+  const isDisplayed = areRangesOverlapping(eventRange, getWeekRange(getDisplayedWeekStart()));
   openWeek(isDisplayed ? anchorDate : eventRange.startDate);
 }
 

@@ -7,7 +7,7 @@ import { showDate, useDisplayedWeek, type DisplayedWeekState } from '@/stores/di
 import { runAfterNextFrame } from '@/stores/runAfterNextFrame';
 import { updateSettings, useSettings } from '@/stores/settings';
 
-function getConfiguredWeekStart(date: LocalDate): LocalDate {
+export function getConfiguredWeekStart(date: LocalDate): LocalDate {
   return getWeekStart(date, useSettings.getState().firstWeekday);
 }
 

@@ -2,11 +2,13 @@ import { queryOptions, useQuery, type QueryClient } from '@tanstack/react-query'
 
 import { CALENDAR_QUERY_KEY } from '@/app/calendars/calendarQueries';
 import type { LocalDate } from '@/domain/localDate';
-import { addWeeks, getWeekEnd, getWeekStart } from '@/domain/week';
+import { addWeeks, getWeekEnd } from '@/domain/week';
 import type { CalendarStore } from '@/services/calendar/CalendarStore';
 import { useServices } from '@/services/Services';
 import { useClock } from '@/stores/clock';
 import { useSettings } from '@/stores/settings';
+
+import { getConfiguredWeekStart } from './displayedWeekStart';
 
 const WEEK_QUERY_KEY = [...CALENDAR_QUERY_KEY, 'week'] as const;
 const CACHED_WEEK_OFFSETS = [0, 1, -1, 2, -2];
@@ -54,7 +56,7 @@ export function cacheWeeksAround(
 ): void {
   const cachedWeekStarts = [
     ...CACHED_WEEK_OFFSETS.map((weekOffset) => addWeeks(weekStart, weekOffset)),
-    getWeekStart(useClock.getState().today, useSettings.getState().firstWeekday),
+    getConfiguredWeekStart(useClock.getState().today),
   ];
   queryClient.removeQueries({
     queryKey: WEEK_QUERY_KEY,
